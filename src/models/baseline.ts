@@ -1,0 +1,13 @@
+export interface Baseline {
+  mean: number;
+  /** Sample standard deviation, raised to the metric's floor. */
+  standardDeviation: number;
+  sampleCount: number;
+  status: 'learning' | 'ready';
+}
+
+/** A value with the baseline that it is scored against. */
+export interface BaselineComparison {
+  value: number;
+  baseline: Baseline;
+}

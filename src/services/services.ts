@@ -1,0 +1,41 @@
+import type {ComponentType} from 'react';
+import type {FunctionsClient} from '../api/functionsClient';
+import type {DatePickerProps, GradientProps, WebViewProps} from './components';
+import type {Files} from './files';
+import type {HealthSource} from './healthSource';
+import type {LocationProvider} from './location';
+import type {MapViewProps} from './mapView';
+import type {Notifications, PushChannel} from './notifications';
+import type {Speech} from './speech';
+import type {KeyValueStorage, SqlDriver} from './storage';
+import type {
+  Clock,
+  Connectivity,
+  CrashReporter,
+  DeviceInfo,
+  Permissions,
+} from './system';
+
+/** Everything that the app needs from the phone. The entry point supplies it. */
+export interface Services {
+  clock: Clock;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  deviceInfo: DeviceInfo;
+  files: Files;
+  functionsClient: FunctionsClient;
+  healthSource: HealthSource;
+  keyValueStorage: KeyValueStorage;
+  location: LocationProvider;
+  notifications: Notifications;
+  permissions: Permissions;
+  pushChannel: PushChannel;
+  speech: Speech;
+  sqlDriver: SqlDriver;
+  components: {
+    DatePicker: ComponentType<DatePickerProps>;
+    Gradient: ComponentType<GradientProps>;
+    MapView: ComponentType<MapViewProps>;
+    WebView: ComponentType<WebViewProps>;
+  };
+}
