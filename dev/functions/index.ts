@@ -1,0 +1,5 @@
+import {createFunctions} from '../../functions/src/createFunctions';
+
+module.exports = createFunctions({
+  mapDataDirectory: process.env.WAKEMILE_MAP_DIRECTORY!,
+});

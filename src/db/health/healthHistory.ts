@@ -1,0 +1,28 @@
+import type {DailyMetrics, DayDetail} from '../../models/dailyMetrics';
+import type {BloodPressureRecord} from '../../models/healthRecords';
+import type {DateRange, LocalDate} from '../../models/localDate';
+import type {WorkoutDetail, WorkoutSummary} from '../../models/workout';
+
+export interface HistoryExtent {
+  /** The earliest visible date that has data; null without any. */
+  firstDate: LocalDate | null;
+  /** True when records exist before the first visible date. */
+  hasHiddenHistory: boolean;
+}
+
+/**
+ * The read side of the health database. Every screen and export reads through
+ * it, and it returns nothing dated before the tier's first visible date.
+ */
+export interface HealthHistory {
+  getExtent(): Promise<HistoryExtent>;
+  /** Oldest first. */
+  listDailyMetrics(range: DateRange): Promise<DailyMetrics[]>;
+  getDayDetail(date: LocalDate): Promise<DayDetail | null>;
+  /** Newest first, without duplicates; the whole visible history when `range` is omitted. */
+  listWorkoutSummaries(range?: DateRange): Promise<WorkoutSummary[]>;
+  getWorkoutDetail(workoutId: string): Promise<WorkoutDetail | null>;
+  /** Newest first. */
+  listBloodPressureRecords(range?: DateRange): Promise<BloodPressureRecord[]>;
+  listSleepSources(): Promise<string[]>;
+}

@@ -1,0 +1,4 @@
+import {createAction} from '@reduxjs/toolkit';
+
+/** Dispatched when the UI first mounts, and on each return to the foreground. */
+export const appActivated = createAction('app/activated');

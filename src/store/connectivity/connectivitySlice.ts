@@ -1,0 +1,17 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {RootState} from '../storeTypes';
+
+export const connectivitySlice = createSlice({
+  name: 'connectivity',
+  initialState: {isOnline: true},
+  reducers: {
+    connectivityChanged(state, action: PayloadAction<boolean>) {
+      state.isOnline = action.payload;
+    },
+  },
+});
+
+export const {connectivityChanged} = connectivitySlice.actions;
+
+export const selectIsOnline = (state: RootState): boolean =>
+  state.connectivity.isOnline;
