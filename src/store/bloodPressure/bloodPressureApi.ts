@@ -1,0 +1,51 @@
+import {
+  deleteReadingTag,
+  insertReadingTag,
+  listReadingTags,
+} from '../../db/user/bloodPressureTagRepository';
+import {
+  attachTags,
+  type BloodPressureReading,
+  type ReadingTag,
+} from '../../lib/bloodPressure/tags';
+import type {DateRange} from '../../models/localDate';
+import {baseApi} from '../baseApi';
+import {createQueryFn} from '../createQueryFn';
+
+export const bloodPressureApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    /** Newest first; the whole visible history without a range. */
+    listBloodPressureReadings: build.query<
+      BloodPressureReading[],
+      DateRange | undefined
+    >({
+      queryFn: createQueryFn(async (range, {history, databases}) =>
+        attachTags(
+          await history.listBloodPressureRecords(range),
+          await listReadingTags(databases.user),
+        ),
+      ),
+      providesTags: ['Health', 'BloodPressureTag'],
+    }),
+    addReadingTag: build.mutation<null, ReadingTag>({
+      queryFn: createQueryFn(async (readingTag, {databases}) => {
+        await insertReadingTag(databases.user, readingTag);
+        return null;
+      }),
+      invalidatesTags: ['BloodPressureTag'],
+    }),
+    removeReadingTag: build.mutation<null, ReadingTag>({
+      queryFn: createQueryFn(async (readingTag, {databases}) => {
+        await deleteReadingTag(databases.user, readingTag);
+        return null;
+      }),
+      invalidatesTags: ['BloodPressureTag'],
+    }),
+  }),
+});
+
+export const {
+  useListBloodPressureReadingsQuery,
+  useAddReadingTagMutation,
+  useRemoveReadingTagMutation,
+} = bloodPressureApi;
