@@ -56,3 +56,30 @@ export interface WorkoutDetail {
   /** Effort of this sport's workouts, up to and including this one. */
   effortBaseline: Baseline;
 }
+
+export type BestEffortCategory =
+  | '1km'
+  | '1mi'
+  | '5km'
+  | '10km'
+  | '20km'
+  | 'halfMarathon'
+  | '40km'
+  | 'marathon'
+  | '100km';
+export type PersonalBestCategory =
+  BestEffortCategory | 'distance' | 'elevationGain';
+
+export interface PersonalBestResult {
+  workoutId: string;
+  date: LocalDate;
+  /** Metres for `distance` and `elevationGain`, otherwise seconds. */
+  value: number;
+}
+
+export interface PersonalBest {
+  sport: Sport;
+  category: PersonalBestCategory;
+  /** Null when the workout predates the tier's visible history. */
+  result: PersonalBestResult | null;
+}
