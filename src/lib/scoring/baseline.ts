@@ -1,0 +1,101 @@
+import type {Baseline, BaselineComparison} from '../../models/baseline';
+import {
+  MAX_SCORE,
+  SCORE_MIDPOINT,
+  SCORE_POINTS_PER_DEVIATION,
+} from './constants';
+
+export interface DeviationFloor {
+  meanRatio: number;
+  absolute: number;
+}
+
+export function getMean(values: readonly number[]): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) {
+    sum += values[index];
+  }
+  return values.length === 0 ? 0 : sum / values.length;
+}
+
+export function getSquaredDeviationSum(
+  values: readonly number[],
+  mean: number,
+): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) {
+    const deviation = values[index] - mean;
+    sum += deviation * deviation;
+  }
+  return sum;
+}
+
+/** The sample standard deviation, raised to `floor`. */
+export function getStandardDeviation(
+  squaredDeviationSum: number,
+  sampleCount: number,
+  mean: number,
+  floor: DeviationFloor,
+): number {
+  const variance =
+    sampleCount > 1 ? squaredDeviationSum / (sampleCount - 1) : 0;
+  return Math.max(Math.sqrt(variance), floor.meanRatio * mean, floor.absolute);
+}
+
+export function createBaseline(
+  values: readonly number[],
+  minSampleCount: number,
+  floor: DeviationFloor,
+): Baseline {
+  const mean = getMean(values);
+  return {
+    mean,
+    standardDeviation: getStandardDeviation(
+      getSquaredDeviationSum(values, mean),
+      values.length,
+      mean,
+      floor,
+    ),
+    sampleCount: values.length,
+    status: values.length >= minSampleCount ? 'ready' : 'learning',
+  };
+}
+
+export function getZScore({value, baseline}: BaselineComparison): number {
+  return (value - baseline.mean) / baseline.standardDeviation;
+}
+
+/** The user's usual range: one standard deviation on each side of the mean. */
+export function getBaselineRange({mean, standardDeviation}: Baseline): {
+  min: number;
+  max: number;
+} {
+  return {
+    min: Math.max(0, mean - standardDeviation),
+    max: mean + standardDeviation,
+  };
+}
+
+/** Rounds `value` and limits it to 0–100. */
+export function clampScore(value: number): number {
+  return Math.round(Math.min(MAX_SCORE, Math.max(0, value)));
+}
+
+export function convertZToScore(zScore: number): number {
+  return clampScore(SCORE_MIDPOINT + SCORE_POINTS_PER_DEVIATION * zScore);
+}
+
+/** `sortedValues` is ascending and not empty. */
+export function getSortedMedian(sortedValues: ArrayLike<number>): number {
+  const lastIndex = sortedValues.length - 1;
+  return (
+    (sortedValues[Math.floor(lastIndex / 2)] +
+      sortedValues[Math.ceil(lastIndex / 2)]) /
+    2
+  );
+}
+
+/** `values` is not empty. */
+export function getMedian(values: readonly number[]): number {
+  return getSortedMedian(new Float64Array(values).sort());
+}
