@@ -5,29 +5,60 @@ import {SECOND_MS} from '../time/durations';
 /** Staying within `STOP_RADIUS_M` for `MINIMUM_STOP_DURATION_S` counts as a pause. */
 export const STOP_RADIUS_M = 5;
 export const MINIMUM_STOP_DURATION_S = 20;
-/** Most devices record nothing while paused; a gap crossed slower than this is a pause. */
-const MINIMUM_MOVING_SPEED_MPS = STOP_RADIUS_M / MINIMUM_STOP_DURATION_S;
+/** Faster steps at either end of a stop are the arrival and the departure. */
+const MAXIMUM_DRIFT_SPEED_MPS = 1;
+
+function getSpeedMps(from: TrackPoint, to: TrackPoint): number {
+  return (getDistanceM(from, to) * SECOND_MS) / (to.timeMs - from.timeMs);
+}
+
+function trimStop(points: readonly TrackPoint[]): TimeInterval {
+  let start = 0;
+  let end = points.length - 1;
+  while (
+    start < end &&
+    getSpeedMps(points[start], points[start + 1]) > MAXIMUM_DRIFT_SPEED_MPS
+  ) {
+    start++;
+  }
+  while (
+    end > start &&
+    getSpeedMps(points[end - 1], points[end]) > MAXIMUM_DRIFT_SPEED_MPS
+  ) {
+    end--;
+  }
+  return {startMs: points[start].timeMs, endMs: points[end].timeMs};
+}
 
 /** Finds the stops that the device did not mark as pauses. */
 export function findStops(points: readonly TrackPoint[]): TimeInterval[] {
   const stops: TimeInterval[] = [];
-  let anchor = points[0];
+  let anchorIndex = 0;
   for (let index = 1; index < points.length; index++) {
-    const point = points[index];
-    const distanceM = getDistanceM(anchor, point);
-    if (distanceM <= STOP_RADIUS_M && index < points.length - 1) {
+    const anchor = points[anchorIndex];
+    if (
+      index < points.length - 1 &&
+      getDistanceM(anchor, points[index]) <= STOP_RADIUS_M
+    ) {
       continue;
     }
-    const isStillStopped =
-      distanceM <
-      (MINIMUM_MOVING_SPEED_MPS * (point.timeMs - anchor.timeMs)) / SECOND_MS;
-    const endMs = isStillStopped ? point.timeMs : points[index - 1].timeMs;
-    if (endMs - anchor.timeMs >= MINIMUM_STOP_DURATION_S * SECOND_MS) {
-      stops.push({startMs: anchor.timeMs, endMs});
+    if (
+      points[index].timeMs - anchor.timeMs >=
+      MINIMUM_STOP_DURATION_S * SECOND_MS
+    ) {
+      // Many devices record nothing while stopped, so the first fix outside the radius may end the stop.
+      const isSlowExit =
+        getSpeedMps(anchor, points[index]) <
+        STOP_RADIUS_M / MINIMUM_STOP_DURATION_S;
+      stops.push(
+        trimStop(points.slice(anchorIndex, isSlowExit ? index + 1 : index)),
+      );
     }
-    anchor = point;
+    anchorIndex = index;
   }
-  return stops;
+  return stops.filter(
+    stop => stop.endMs - stop.startMs >= MINIMUM_STOP_DURATION_S * SECOND_MS,
+  );
 }
 
 /** Clips `pauses` to `workout`, sorts them and merges those that overlap. */
