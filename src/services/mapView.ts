@@ -3,7 +3,11 @@ import type {Insets} from 'react-native';
 import type {Bounds} from '../../common/geometry/bounds';
 import type {Position} from '../../common/schemas/position';
 
+/** The space that `fitBounds` leaves around the bounds, in points. */
+export const FIT_BOUNDS_MARGIN = 28;
+
 export interface MapCamera {
+  /** Shown in the middle of the area that `padding` leaves free. */
   center: Position;
   /** Web Mercator zoom for 256-point tiles. */
   zoom: number;
@@ -21,7 +25,7 @@ export interface MapPolyline {
 export interface MapMarker {
   id: string;
   position: Position;
-  /** Centred on `position`. */
+  /** Centred on `position`. A phone draws it to a bitmap whenever its identity changes. */
   content: ReactElement;
   /** Clockwise from north; a marker that has it rotates with the map. */
   rotationDeg?: number;
@@ -32,7 +36,8 @@ export interface MapMarker {
 export interface MapViewHandle {
   /** Fits `bounds` into the area that `padding` leaves free. */
   fitBounds(bounds: Bounds): void;
-  moveCamera(camera: Partial<MapCamera>): void;
+  /** Animated unless `isAnimated` is false, as it is while the camera follows a finger. */
+  moveCamera(camera: Partial<MapCamera>, options?: {isAnimated: boolean}): void;
   getPositionAtPoint(point: {x: number; y: number}): Promise<Position>;
 }
 

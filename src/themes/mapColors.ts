@@ -1,0 +1,44 @@
+import type {ColorScheme} from './palette';
+
+export interface MapColors {
+  land: string;
+  park: string;
+  water: string;
+  building: string;
+  road: string;
+  majorRoad: string;
+  path: string;
+  label: string;
+  /** The outline of a route. */
+  casing: string;
+  /** Translucent, so that repeated tracks add up. */
+  heatmap: string;
+}
+
+/** The base map is quiet, so that routes stand out. */
+export const MAP_COLORS: Record<ColorScheme, MapColors> = {
+  light: {
+    land: '#EEF1F0',
+    park: '#D9EBD6',
+    water: '#B5DEF7',
+    building: '#E3E6E6',
+    road: '#FFFFFF',
+    majorRoad: '#FFFFFF',
+    path: '#FAFCF9',
+    label: '#5D6470',
+    casing: '#FFFFFF',
+    heatmap: 'rgba(123, 77, 255, 0.24)',
+  },
+  dark: {
+    land: '#1B1E24',
+    park: '#1B2A24',
+    water: '#12344A',
+    building: '#23272E',
+    road: '#363C45',
+    majorRoad: '#48505B',
+    path: '#333C3D',
+    label: '#A6ADB8',
+    casing: '#0E1116',
+    heatmap: 'rgba(180, 140, 255, 0.28)',
+  },
+};
