@@ -37,6 +37,9 @@ const TRANSFORMED_PACKAGES = [
   '@mapbox',
   'jose',
   '@exodus',
+  'encoding-sniffer',
+  'delaunator',
+  'robust-predicates',
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -1,0 +1,110 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import {useScreenInsets} from '../hooks/useScreenInsets';
+import {ThemeScope} from '../themes/ThemeProvider';
+import {Button} from './Button';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** False where a stray tap would discard typed text. */
+  isBackdropDismissible?: boolean;
+  children: ReactNode;
+}
+
+/** A card at the bottom of the screen, above the keyboard. It shows while it is mounted. */
+export function Dialog({
+  title,
+  onClose,
+  isBackdropDismissible = true,
+  children,
+}: DialogProps): ReactElement {
+  const {t} = useTranslation();
+  const insets = useScreenInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}>
+      <ThemeScope>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          className="absolute inset-0 bg-black/50"
+          onPress={isBackdropDismissible ? onClose : undefined}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{flex: 1, justifyContent: 'flex-end'}}>
+          <View
+            className="mx-3 shrink rounded-[28px] bg-card"
+            style={{marginTop: insets.top, marginBottom: insets.bottom}}>
+            <View className="flex-row items-center gap-2 py-3 pl-5 pr-3">
+              <Text role="heading" variant="value" className="flex-1">
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                variant="inset"
+                accessibilityLabel={t('actions.close')}
+                onPress={onClose}
+              />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-5 pb-5">
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}
+
+interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
+  body: string;
+  confirmLabel: string;
+  isConfirming?: boolean;
+  onConfirm: () => void;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmDialog({
+  body,
+  confirmLabel,
+  isConfirming,
+  onConfirm,
+  ...props
+}: ConfirmDialogProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Dialog {...props}>
+      <Text tone="muted">{body}</Text>
+      <Button
+        variant="danger"
+        label={confirmLabel}
+        isLoading={isConfirming}
+        onPress={onConfirm}
+      />
+      <Button
+        variant="plain"
+        label={t('actions.cancel')}
+        onPress={props.onClose}
+      />
+    </Dialog>
+  );
+}

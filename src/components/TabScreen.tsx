@@ -1,0 +1,63 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View, type ScrollViewProps} from 'react-native';
+import {useScreenInsets} from '../hooks/useScreenInsets';
+import {Backdrop} from './Backdrop';
+import {Text} from './Text';
+
+interface TabScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  hasBackdrop?: boolean;
+  /** False when the child is a virtualised list; pad its end with `useScreenInsets().tabBarBottom`. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The first screen of a tab: a large title above a column of cards. */
+export function TabScreen({
+  title,
+  subtitle,
+  trailing,
+  hasBackdrop = false,
+  isScrollable = true,
+  refreshControl,
+  children,
+}: TabScreenProps): ReactElement {
+  const insets = useScreenInsets();
+  const header = (
+    <View className="flex-row items-center gap-2 pl-2 pr-1 pt-1">
+      <View className="flex-1">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle !== undefined && <Text>{subtitle}</Text>}
+      </View>
+      {trailing}
+    </View>
+  );
+  return (
+    <View className="flex-1 bg-screen" style={{paddingTop: insets.top}}>
+      {hasBackdrop && <Backdrop />}
+      {isScrollable ? (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+          showsVerticalScrollIndicator={false}>
+          <View
+            className="gap-2.5 px-3"
+            style={{paddingBottom: insets.tabBarBottom}}>
+            {header}
+            {children}
+          </View>
+        </ScrollView>
+      ) : (
+        <View className="flex-1 gap-2.5 px-3">
+          {header}
+          {children}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import {MIN_HARD_RECOVERY, MIN_EASY_RECOVERY} from '../lib/scoring/constants';
+
+export type GradientColors = [string, string];
+
+/** Data colours are the same for every accent and colour scheme. */
+export const DATA_GRADIENTS = {
+  recovery: ['#12B886', '#40E0D0'],
+  moderateRecovery: ['#F2A516', '#F7D154'],
+  lowRecovery: ['#F0475B', '#FF8A7A'],
+  sleep: ['#6A5CFF', '#B48CFF'],
+  strain: ['#0091FF', '#5DD0FF'],
+  progress: ['#0091FF', '#40E0D0'],
+} satisfies Record<string, GradientColors>;
+
+export const SLEEP_STAGE_COLORS = {
+  awake: '#FF9F5A',
+  rem: '#40E0D0',
+  core: '#8B9CFF',
+  deep: '#6A5CFF',
+  asleep: '#8B78FF',
+};
+
+/** Zones 1 to 5. */
+export const ZONE_COLORS = [
+  '#9BD4FF',
+  '#40C9C0',
+  '#F5C542',
+  '#FF8A3D',
+  '#F0475B',
+];
+
+export const HEART_RATE_COLOR = '#F0475B';
+export const ROUTE_COLOR = '#0091FF';
+
+export function getRecoveryGradient(recovery: number): GradientColors {
+  if (recovery < MIN_EASY_RECOVERY) {
+    return DATA_GRADIENTS.lowRecovery;
+  }
+  return recovery < MIN_HARD_RECOVERY
+    ? DATA_GRADIENTS.moderateRecovery
+    : DATA_GRADIENTS.recovery;
+}
