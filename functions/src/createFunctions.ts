@@ -1,14 +1,39 @@
 import {warn as logWarning} from 'firebase-functions/logger';
+import once from 'lodash/once';
 import {defineCallable, type Callable} from './defineCallable';
+import {openMapStore} from './mapStore/mapStore';
+import {listPois} from './poi/listPois';
+import {searchPois} from './poi/searchPois';
+import {getMapTile} from './tiles/getMapTile';
+
+/** Lookups hold the CPU for milliseconds, so an instance can queue a few. */
+const LOOKUP_OPTIONS = {
+  memory: '512MiB',
+  cpu: 1,
+  concurrency: 8,
+  maxInstances: 10,
+  timeoutSeconds: 10,
+} as const;
 
 export interface FunctionDependencies {
   mapDataDirectory: string;
 }
 
 export function createFunctions(
-  _dependencies: FunctionDependencies,
+  dependencies: FunctionDependencies,
 ): Record<string, Callable> {
+  // Opened by the first request that needs it, so that the other functions start without map data.
+  const getStore = once(() => openMapStore(dependencies.mapDataDirectory));
   return {
+    searchPois: defineCallable('searchPois', LOOKUP_OPTIONS, request =>
+      searchPois(getStore(), request),
+    ),
+    listPois: defineCallable('listPois', LOOKUP_OPTIONS, request =>
+      listPois(getStore(), request),
+    ),
+    getMapTile: defineCallable('getMapTile', LOOKUP_OPTIONS, request =>
+      getMapTile(getStore(), request),
+    ),
     reportDiagnostics: defineCallable(
       'reportDiagnostics',
       {memory: '256MiB', maxInstances: 2},

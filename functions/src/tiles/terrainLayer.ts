@@ -1,0 +1,59 @@
+import {encode as encodePng} from 'fast-png';
+import {TERRAIN_TILE_SIZE} from '../../../common/schemas/mapTiles';
+import type {TileLayer} from '../mapStore/tileLayer';
+
+export const NO_ELEVATION = -32768;
+export const SAMPLES_PER_METER = 2;
+const TERRARIUM_OFFSET_M = 32768;
+
+/** One sample for the centre of each pixel, in row order, in units of 1 / `SAMPLES_PER_METER` metres. */
+export const terrainLayer: TileLayer<{samples: Int16Array}, Int16Array> = {
+  name: 'terrain',
+  load: ({samples}) => samples,
+  memoryFactor: 1,
+};
+
+/** Continues the last known elevation into gaps, along rows and then along columns, so that the edge of the data is no cliff. */
+function fillGaps(samples: Int16Array): void {
+  const lastIndex = TERRAIN_TILE_SIZE - 1;
+  for (const [lineStride, sampleStride] of [
+    [TERRAIN_TILE_SIZE, 1],
+    [1, TERRAIN_TILE_SIZE],
+  ]) {
+    for (let line = 0; line <= lastIndex; line++) {
+      for (const step of [sampleStride, -sampleStride]) {
+        let index =
+          line * lineStride + (step < 0 ? lastIndex * sampleStride : 0);
+        for (let count = 0; count < lastIndex; count++, index += step) {
+          if (samples[index + step] === NO_ELEVATION) {
+            samples[index + step] = samples[index];
+          }
+        }
+      }
+    }
+  }
+}
+
+/** Combines the tiles that several regions hold for one coordinate into a Terrarium PNG. */
+export function encodeTerrainTiles(tiles: Int16Array[]): Uint8Array {
+  const samples = tiles[0].slice();
+  for (const tile of tiles.slice(1)) {
+    samples.forEach((sample, index) => {
+      samples[index] = sample === NO_ELEVATION ? tile[index] : sample;
+    });
+  }
+  fillGaps(samples);
+  const pixels = new Uint8Array(3 * samples.length);
+  samples.forEach((sample, index) => {
+    const value = (sample / SAMPLES_PER_METER + TERRARIUM_OFFSET_M) * 256;
+    pixels[3 * index] = value >> 16;
+    pixels[3 * index + 1] = value >> 8;
+    pixels[3 * index + 2] = value;
+  });
+  return encodePng({
+    width: TERRAIN_TILE_SIZE,
+    height: TERRAIN_TILE_SIZE,
+    channels: 3,
+    data: pixels,
+  });
+}
