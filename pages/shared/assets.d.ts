@@ -1,0 +1,5 @@
+/** The bundler embeds a font as a data URL. */
+declare module '*.ttf' {
+  const dataUrl: string;
+  export default dataUrl;
+}
