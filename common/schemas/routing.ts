@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getDistanceM} from '../geometry/distance';
 import {pointOfInterestSchema} from './pois';
 import {positionSchema} from './position';
 
@@ -7,6 +8,8 @@ export const MAX_LOOP_DISTANCE_M = 100_000;
 export const LOOP_DISTANCE_TOLERANCE = 0.1;
 export const MAX_CANDIDATE_COUNT = 24;
 export const MIN_LANDMARK_COUNT = 3;
+/** The longest straight line between the ends of a snapped segment. */
+export const MAX_SNAP_DISTANCE_M = 20_000;
 
 export const routeSportSchema = z.enum(['run', 'walk', 'ride']);
 export type RouteSport = z.infer<typeof routeSportSchema>;
@@ -61,9 +64,13 @@ export const generateLoopsResultSchema = z.object({
   candidates: z.array(pathSchema),
 });
 
-export const snapSegmentRequestSchema = z.strictObject({
-  from: positionSchema,
-  to: positionSchema,
-  sport: routeSportSchema,
-});
+export const snapSegmentRequestSchema = z
+  .strictObject({
+    from: positionSchema,
+    to: positionSchema,
+    sport: routeSportSchema,
+  })
+  .refine(({from, to}) => getDistanceM(from, to) <= MAX_SNAP_DISTANCE_M, {
+    error: `from and to must be within ${MAX_SNAP_DISTANCE_M} m of each other`,
+  });
 export type SnapSegmentRequest = z.infer<typeof snapSegmentRequestSchema>;

@@ -4,6 +4,7 @@ import {defineCallable, type Callable} from './defineCallable';
 import {openMapStore} from './mapStore/mapStore';
 import {listPois} from './poi/listPois';
 import {searchPois} from './poi/searchPois';
+import {createRoutingCallables} from './routing/createRoutingCallables';
 import {getMapTile} from './tiles/getMapTile';
 
 /** Lookups hold the CPU for milliseconds, so an instance can queue a few. */
@@ -25,6 +26,7 @@ export function createFunctions(
   // Opened by the first request that needs it, so that the other functions start without map data.
   const getStore = once(() => openMapStore(dependencies.mapDataDirectory));
   return {
+    ...createRoutingCallables(getStore),
     searchPois: defineCallable('searchPois', LOOKUP_OPTIONS, request =>
       searchPois(getStore(), request),
     ),

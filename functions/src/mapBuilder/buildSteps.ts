@@ -1,5 +1,6 @@
 import type {RegionManifest} from '../mapStore/manifest';
 import type {BuildContext} from './buildContext';
+import {buildGraphTiles} from './graph/buildGraphTiles';
 import {buildPoiTiles} from './pois/buildPoiTiles';
 import {buildTerrainTiles} from './terrain/buildTerrainTiles';
 import {buildVectorTiles} from './vector/buildVectorTiles';
@@ -10,6 +11,7 @@ export interface BuildStep {
 }
 
 export const BUILD_STEPS: readonly BuildStep[] = [
+  {name: 'routing graph', buildTiles: buildGraphTiles},
   {name: 'points of interest', buildTiles: buildPoiTiles},
   {name: 'vector tiles', buildTiles: buildVectorTiles},
   {name: 'terrain', buildTiles: buildTerrainTiles},
