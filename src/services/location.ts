@@ -8,12 +8,20 @@ export interface LocationFix extends Position {
   speedMps: number | null;
 }
 
+/** The text of the notification that Android shows while the app reads the location in the background. */
+export interface BackgroundNotice {
+  channelName: string;
+  title: string;
+  body: string;
+}
+
 export interface LocationProvider {
   /** Rejects when no fix arrives. The caller obtains the permission first. */
   getCurrentFix(): Promise<LocationFix>;
-  /** Delivers about one fix a second, also with the screen off, until unsubscribed. */
+  /** For guidance, one subscriber at a time. Delivers about one fix a second, also with the screen off. */
   watchFixes(
     onFix: (fix: LocationFix) => void,
     onError: (error: Error) => void,
+    notice: BackgroundNotice,
   ): Unsubscribe;
 }

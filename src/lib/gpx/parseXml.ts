@@ -1,0 +1,44 @@
+import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {getEncoding} from 'encoding-sniffer/sniffer';
+import {parse, type TNode} from 'txml/txml';
+
+// txml accepts truncated input, and rewinds without end at an unclosed <script> or <style>.
+// The comment stops that search, and the element ends up at the top level only if all others closed.
+const SENTINEL_TAG_NAME = 'endOfDocument';
+const SENTINEL = `<!--</script></style>--><${SENTINEL_TAG_NAME}/>`;
+
+/**
+ * Parses a complete XML document into a node whose children are the top-level nodes.
+ * Only character references and the five predefined entities are decoded.
+ */
+export function parseXml(bytes: Uint8Array): TNode {
+  const text = new TextDecoder(
+    getEncoding(bytes, {defaultEncoding: 'utf-8'}),
+  ).decode(bytes);
+  const children = parse(text + SENTINEL, {
+    selfClosingTags: [],
+    decodeEntities: true,
+  });
+  const lastNode = children.pop();
+  if (typeof lastNode !== 'object' || lastNode.tagName !== SENTINEL_TAG_NAME) {
+    throw new SyntaxError('The XML document has unbalanced tags');
+  }
+  return {tagName: '', attributes: {}, children};
+}
+
+export function findChildren(parent: TNode, tagName: string): TNode[] {
+  return parent.children.filter(
+    (child): child is TNode =>
+      typeof child !== 'string' && child.tagName === tagName,
+  );
+}
+
+/** The text of the first child named `tagName`; empty if there is none. */
+export function getChildText(parent: TNode, tagName: string): string {
+  for (const child of parent.children) {
+    if (typeof child !== 'string' && child.tagName === tagName) {
+      return child.children.filter(node => typeof node === 'string').join(' ');
+    }
+  }
+  return '';
+}

@@ -1,0 +1,111 @@
+import chunk from 'lodash/chunk';
+import last from 'lodash/last';
+import orderBy from 'lodash/orderBy';
+import {getDistanceM, getPathLengthM} from '../../../common/geometry/distance';
+import {simplifyPositions} from '../../../common/geometry/simplify';
+import type {RouteSport} from '../../../common/schemas/routing';
+import {MAX_ROUTE_NAME_LENGTH} from '../../models/route';
+import type {PickedFile} from '../../services/files';
+import {GpxError} from './gpxError';
+import {parseGpx, type GpxPoint, type GpxSegment} from './parseGpx';
+
+export const MAX_GPX_FILE_SIZE_MB = 50;
+export const MAX_GPX_FILE_SIZE_BYTES = MAX_GPX_FILE_SIZE_MB * 1024 * 1024;
+export const MAX_GPX_POINT_COUNT = 50_000;
+export const MAX_SEGMENT_GAP_M = 200;
+
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+const INITIAL_SIMPLIFY_TOLERANCE_M = 0.5;
+/** Douglas-Peucker is quadratic and recursive at worst, so it runs on batches. */
+const SIMPLIFY_BATCH_SIZE = 500;
+
+/** A run of segments without a gap longer than `MAX_SEGMENT_GAP_M`. */
+export interface GpxPart {
+  name: string;
+  sport: RouteSport;
+  points: GpxPoint[];
+  distanceM: number;
+}
+
+function groupAdjacentSegments(segments: GpxSegment[]): GpxSegment[][] {
+  const groups: GpxSegment[][] = [];
+  let previousEnd: GpxPoint | undefined;
+  for (const segment of segments) {
+    if (
+      previousEnd &&
+      getDistanceM(previousEnd, segment.points[0]) <= MAX_SEGMENT_GAP_M
+    ) {
+      groups[groups.length - 1].push(segment);
+    } else {
+      groups.push([segment]);
+    }
+    previousEnd = last(segment.points);
+  }
+  return groups;
+}
+
+function downsamplePoints(points: GpxPoint[]): GpxPoint[] {
+  let keptPoints = points;
+  for (
+    let toleranceM = INITIAL_SIMPLIFY_TOLERANCE_M;
+    keptPoints.length > MAX_GPX_POINT_COUNT;
+    toleranceM *= 2
+  ) {
+    keptPoints = chunk(keptPoints, SIMPLIFY_BATCH_SIZE).flatMap(batch =>
+      simplifyPositions(batch, toleranceM),
+    );
+  }
+  return keptPoints;
+}
+
+function getSport(activityType: string): RouteSport {
+  if (/bik|cycl|ride/i.test(activityType)) {
+    return 'ride';
+  }
+  return /walk|hik/i.test(activityType) ? 'walk' : 'run';
+}
+
+function normalizeName(name: string | null): string {
+  return (name ?? '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, MAX_ROUTE_NAME_LENGTH)
+    .replace(TRAILING_HIGH_SURROGATE, '');
+}
+
+/** The followable parts of a GPX document, longest first. Throws a `GpxError` if it has none. */
+export function parseGpxParts(bytes: Uint8Array, fileName: string): GpxPart[] {
+  const document = parseGpx(bytes);
+  const fallbackName =
+    normalizeName(document.name) ||
+    normalizeName(fileName.replace(/\.gpx$/i, '')) ||
+    'GPX';
+  const parts = groupAdjacentSegments(document.segments)
+    .map(segments => {
+      const points = downsamplePoints(
+        segments.flatMap(segment => segment.points),
+      );
+      return {
+        name: normalizeName(segments[0].name) || fallbackName,
+        sport: getSport(segments[0].type),
+        points,
+        distanceM: getPathLengthM(points),
+      };
+    })
+    .filter(part => part.distanceM > 0);
+  if (parts.length === 0) {
+    throw new GpxError('unreadable', 'No trk or rte has a positive length');
+  }
+  return orderBy(parts, 'distanceM', 'desc');
+}
+
+/** Refuses an oversized file before reading it. */
+export async function readGpxParts(file: PickedFile): Promise<GpxPart[]> {
+  if (file.sizeBytes > MAX_GPX_FILE_SIZE_BYTES) {
+    throw new GpxError(
+      'tooLarge',
+      `sizeBytes ${file.sizeBytes} exceeds ${MAX_GPX_FILE_SIZE_BYTES}`,
+    );
+  }
+  return parseGpxParts(await file.readBytes(), file.name);
+}
