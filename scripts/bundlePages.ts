@@ -30,7 +30,7 @@ function createHtml(pageName: string): string {
     minify: true,
     // A lower target would rewrite MapLibre's worker, which is built from its functions' source text.
     target: 'es2022',
-    loader: {'.ttf': 'dataurl'},
+    loader: {'.ttf': 'dataurl', '.svg': 'dataurl'},
     outdir: OUTPUT_DIRECTORY,
     write: false,
   });

@@ -1,5 +1,10 @@
-/** The bundler embeds a font as a data URL. */
+/** The bundler embeds fonts and images as data URLs. */
 declare module '*.ttf' {
+  const dataUrl: string;
+  export default dataUrl;
+}
+
+declare module '*.svg' {
   const dataUrl: string;
   export default dataUrl;
 }
