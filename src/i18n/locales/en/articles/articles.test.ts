@@ -1,0 +1,61 @@
+import {ARTICLE_VALUES} from '../../../../lib/articles/articleValues';
+import {PLACEHOLDER_PATTERN} from '../../../../lib/articles/interpolateValues';
+import {METRIC_KEYS} from '../../../../models/metricKey';
+import {ARTICLE_TEMPLATES, ARTICLES} from './allArticles';
+
+const ARTICLE_IDS = ARTICLES.map(article => article.id);
+/** The ends of a score's scale, and the distance of a swim pace. */
+const ALLOWED_LITERALS = ['0', '100'];
+
+test.each(METRIC_KEYS)('the metric %s has exactly one article', metricKey => {
+  expect(
+    ARTICLES.filter(article => article.metricKeys.includes(metricKey)),
+  ).toHaveLength(1);
+});
+
+test('article ids are unique', () => {
+  expect(new Set(ARTICLE_IDS).size).toBe(ARTICLES.length);
+});
+
+test('every article value is used by an article', () => {
+  const usedNames = ARTICLE_TEMPLATES.flatMap(({body}) =>
+    [...body.matchAll(PLACEHOLDER_PATTERN)].map(([, name]) => name),
+  );
+  expect(new Set(usedNames)).toEqual(new Set(Object.keys(ARTICLE_VALUES)));
+});
+
+test('no article value derives from a missing constant', () => {
+  expect(
+    Object.entries(ARTICLE_VALUES).filter(([, value]) =>
+      /NaN|undefined/.test(String(value)),
+    ),
+  ).toEqual([]);
+});
+
+describe.each(ARTICLE_TEMPLATES)('the article $id', ({body, sources}) => {
+  test('has the method, research and limits sections', () => {
+    expect(body.match(/^## .+/gm)).toEqual([
+      '## How it is built',
+      '## The research',
+      '## Limits',
+    ]);
+  });
+
+  test('states its method with placeholders, not numeric literals', () => {
+    const [methodSection] = body.split('## The research');
+    const literals =
+      methodSection.replace(PLACEHOLDER_PATTERN, '').match(/\d+/g) ?? [];
+    expect(
+      literals.filter(literal => !ALLOWED_LITERALS.includes(literal)),
+    ).toEqual([]);
+  });
+
+  test('links only to existing articles', () => {
+    const targets = [...body.matchAll(/\]\(#?([^)]*)\)/g)].map(([, id]) => id);
+    expect(ARTICLE_IDS).toEqual(expect.arrayContaining(targets));
+  });
+
+  test('cites a source', () => {
+    expect(sources).not.toHaveLength(0);
+  });
+});
