@@ -1,0 +1,3 @@
+export {createHealthConnectSource as createHealthSource} from './healthConnect/createHealthConnectSource';
+
+export const createHealthObserver = null;

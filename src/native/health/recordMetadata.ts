@@ -1,0 +1,6 @@
+import type {WorkoutRecord} from '../../models/healthRecords';
+
+export type RecordMetadata = Pick<
+  WorkoutRecord,
+  'id' | 'source' | 'utcOffsetMin'
+>;
