@@ -1,0 +1,60 @@
+import type {DailyMetrics} from '../../models/dailyMetrics';
+import type {LocalDate} from '../../models/localDate';
+import {createBaseline, getBaselineRange} from '../scoring/baseline';
+import {
+  BASELINE_WINDOW_DAY_COUNT,
+  MAX_SCORE,
+  MIN_BASELINE_DAY_COUNT,
+} from '../scoring/constants';
+import {toDayIndex} from '../time/localDate';
+import type {ValueRange} from './baselinePosition';
+import type {TrendMetric} from './trendMetrics';
+
+/** One display unit, so that a constant series still has a visible band. */
+export const DISPLAY_DEVIATION_FLOOR = {meanRatio: 0, absolute: 1};
+
+export interface TrendSample {
+  date: LocalDate;
+  dayIndex: number;
+  value: number;
+  /** Null while the baseline is learning. */
+  baselineRange: ValueRange | null;
+}
+
+/** One sample for each of `days` that has a value. `days` are ordered oldest first. */
+export function listTrendSamples(
+  days: readonly DailyMetrics[],
+  metric: TrendMetric,
+): TrendSample[] {
+  const samples: TrendSample[] = [];
+  const windowValues: number[] = [];
+  for (const day of days) {
+    const value = metric.getValue(day);
+    if (value === null) {
+      continue;
+    }
+    const dayIndex = toDayIndex(day.date);
+    while (
+      windowValues.length > 0 &&
+      samples[samples.length - windowValues.length].dayIndex <=
+        dayIndex - BASELINE_WINDOW_DAY_COUNT
+    ) {
+      windowValues.shift();
+    }
+    windowValues.push(value);
+    const baseline =
+      metric.getStoredBaseline?.(day) ??
+      createBaseline(
+        windowValues,
+        metric.minSampleCount ?? MIN_BASELINE_DAY_COUNT,
+        DISPLAY_DEVIATION_FLOOR,
+      );
+    const baselineRange =
+      baseline.status === 'ready' ? getBaselineRange(baseline) : null;
+    if (baselineRange && metric.isScore) {
+      baselineRange.max = Math.min(baselineRange.max, MAX_SCORE);
+    }
+    samples.push({date: day.date, dayIndex, value, baselineRange});
+  }
+  return samples;
+}

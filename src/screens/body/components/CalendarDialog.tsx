@@ -1,0 +1,114 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Calendar, type CalendarProps} from 'react-native-calendars';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {FONT_FAMILIES} from '../../../constants/layout';
+import {addDays} from '../../../lib/time/localDate';
+import type {DailyMetrics} from '../../../models/dailyMetrics';
+import type {DateRange, LocalDate} from '../../../models/localDate';
+import {useListDailyMetricsQuery} from '../../../store/health/healthApi';
+import type {Palette} from '../../../themes/palette';
+import {useTheme} from '../../../themes/ThemeProvider';
+
+const MONDAY_INDEX = 1;
+const MAX_MONTH_DAY_COUNT = 31;
+
+function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
+  return {
+    calendarBackground: colors.card,
+    monthTextColor: colors.primary,
+    textSectionTitleColor: colors.muted,
+    dayTextColor: colors.primary,
+    todayTextColor: colors.accent,
+    textDisabledColor: `${colors.muted}66`,
+    selectedDayBackgroundColor: colors.accentFill,
+    selectedDayTextColor: colors.onAccent,
+    dotColor: colors.accent,
+    selectedDotColor: colors.onAccent,
+    textDayFontFamily: FONT_FAMILIES.regular,
+    textDayFontWeight: 'normal',
+    textDayHeaderFontFamily: FONT_FAMILIES.regular,
+    textMonthFontFamily: FONT_FAMILIES.medium,
+    textMonthFontWeight: 'normal',
+  };
+}
+
+interface CalendarDialogProps {
+  selectedDate: LocalDate;
+  limits: DateRange;
+  hasData: (day: DailyMetrics) => boolean;
+  onSelect: (date: LocalDate) => void;
+  onClose: () => void;
+}
+
+export function CalendarDialog({
+  selectedDate,
+  limits,
+  hasData,
+  onSelect,
+  onClose,
+}: CalendarDialogProps): ReactElement {
+  const {t} = useTranslation('body');
+  const {colors} = useTheme();
+  const [month, setMonth] = useState(selectedDate.slice(0, 7));
+  const startDate = `${month}-01`;
+  const {data: days = []} = useListDailyMetricsQuery({
+    startDate,
+    endDate: addDays(startDate, MAX_MONTH_DAY_COUNT - 1),
+  });
+  const dayMarks = Object.fromEntries(
+    days.filter(hasData).map(day => [day.date, {marked: true}]),
+  );
+  const arrows = {
+    left: {
+      Icon: ChevronLeft,
+      isDisabled: month <= limits.startDate.slice(0, 7),
+    },
+    right: {
+      Icon: ChevronRight,
+      isDisabled: month >= limits.endDate.slice(0, 7),
+    },
+  };
+
+  function selectDate(date: LocalDate): void {
+    onSelect(date);
+    onClose();
+  }
+
+  return (
+    <Dialog title={t('calendar.title')} onClose={onClose}>
+      <Calendar
+        testID="calendar"
+        initialDate={selectedDate}
+        minDate={limits.startDate}
+        maxDate={limits.endDate}
+        firstDay={MONDAY_INDEX}
+        hideExtraDays
+        disableAllTouchEventsForDisabledDays
+        disableArrowLeft={arrows.left.isDisabled}
+        disableArrowRight={arrows.right.isDisabled}
+        theme={createCalendarTheme(colors)}
+        markedDates={{
+          ...dayMarks,
+          [selectedDate]: {...dayMarks[selectedDate], selected: true},
+        }}
+        renderArrow={(direction: keyof typeof arrows) => {
+          const {Icon, isDisabled} = arrows[direction];
+          return (
+            <Icon size={24} color={isDisabled ? colors.track : colors.accent} />
+          );
+        }}
+        onMonthChange={({dateString}) => setMonth(dateString.slice(0, 7))}
+        onDayPress={({dateString}) => selectDate(dateString)}
+      />
+      <Button
+        variant="secondary"
+        label={t('calendar.today')}
+        onPress={() => selectDate(limits.endDate)}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,144 @@
+import {FlashList} from '@shopify/flash-list';
+import groupBy from 'lodash/groupBy';
+import meanBy from 'lodash/meanBy';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {MetricLink} from '../../components/MetricLink';
+import {StackScreen} from '../../components/StackScreen';
+import {ErrorState} from '../../components/states/ErrorState';
+import {HiddenHistoryCard} from '../../components/states/LockedCard';
+import {SkeletonCard} from '../../components/states/Skeleton';
+import {StateCard} from '../../components/states/StateCard';
+import {Text} from '../../components/Text';
+import {useHealthAccess} from '../../hooks/useHealthAccess';
+import {useScreenInsets} from '../../hooks/useScreenInsets';
+import {formatDate} from '../../lib/format/formatDate';
+import {formatMinutes, toText} from '../../lib/format/quantity';
+import {getTrailingRange} from '../../lib/time/localDate';
+import {PERIOD_DAY_COUNTS} from '../../lib/trends/buildTrend';
+import type {DailyMetrics} from '../../models/dailyMetrics';
+import type {SleepPeriod} from '../../models/night';
+import type {BodyScreenProps} from '../../navigation/stacks/BodyStack';
+import {useListDailyMetricsQuery} from '../../store/health/healthApi';
+import {useDateLimits} from '../body/useDateLimits';
+import {NightRow} from './components/NightRow';
+
+type NightListItem =
+  | {type: 'month'; key: string; meanAsleepMin: number}
+  | {type: 'night'; key: string; day: DailyMetrics; night: SleepPeriod};
+
+/** Newest first, with a header before each month. */
+function createListItems(days: readonly DailyMetrics[]): NightListItem[] {
+  const nights = days
+    .flatMap(day =>
+      day.night
+        ? {type: 'night' as const, key: day.date, day, night: day.night}
+        : [],
+    )
+    .reverse();
+  return Object.entries(groupBy(nights, ({key}) => key.slice(0, 7))).flatMap(
+    ([month, monthNights]) => [
+      {
+        type: 'month' as const,
+        key: month,
+        meanAsleepMin: meanBy(monthNights, ({night}) => night.asleepMin),
+      },
+      ...monthNights,
+    ],
+  );
+}
+
+export function NightListScreen({
+  navigation,
+}: BodyScreenProps<'NightList'>): ReactElement {
+  const {t} = useTranslation('body');
+  const insets = useScreenInsets();
+  const {storeName} = useHealthAccess();
+  const limits = useDateLimits();
+  const [yearCount, setYearCount] = useState(1);
+  const range = getTrailingRange(
+    limits.endDate,
+    yearCount * PERIOD_DAY_COUNTS.year,
+  );
+  const {
+    data: days,
+    error,
+    isFetching,
+    refetch,
+  } = useListDailyMetricsQuery(range);
+  const items = useMemo(() => createListItems(days ?? []), [days]);
+
+  function renderItem({item}: {item: NightListItem}): ReactElement {
+    if (item.type === 'night') {
+      return (
+        <NightRow
+          day={item.day}
+          night={item.night}
+          onPress={() =>
+            navigation.popTo('Body', {section: 'sleep', date: item.day.date})
+          }
+        />
+      );
+    }
+    return (
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-2 pb-2 pt-2.5">
+        <Text role="heading" variant="heading">
+          {formatDate(`${item.key}-01`, 'monthYear')}
+        </Text>
+        <MetricLink metricKey="sleepDuration">
+          <Text variant="caption" tone="muted">
+            {t('nights.average', {
+              duration: toText(formatMinutes(item.meanAsleepMin)),
+            })}
+          </Text>
+        </MetricLink>
+      </View>
+    );
+  }
+
+  return (
+    <StackScreen title={t('nights.title')} isScrollable={false}>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={item => item.key}
+          getItemType={item => item.type}
+          renderItem={renderItem}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={{paddingBottom: insets.bottom}}
+          ListEmptyComponent={
+            days ? (
+              <StateCard
+                icon={MoonStar}
+                tone="sleep"
+                title={t('sleep.noTracker.title')}
+                body={t('sleep.noTracker.body', {store: storeName})}
+              />
+            ) : (
+              <SkeletonCard height={320} />
+            )
+          }
+          ListFooterComponent={
+            <View className="pt-2">
+              {range.startDate > limits.startDate ? (
+                <Button
+                  variant="secondary"
+                  label={t('nights.showEarlier')}
+                  isLoading={isFetching}
+                  onPress={() => setYearCount(yearCount + 1)}
+                />
+              ) : (
+                <HiddenHistoryCard />
+              )}
+            </View>
+          }
+        />
+      )}
+    </StackScreen>
+  );
+}
