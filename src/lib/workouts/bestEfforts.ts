@@ -1,5 +1,6 @@
 import type {Sport} from '../../models/healthRecords';
 import type {BestEffort, BestEffortCategory} from '../../models/workout';
+import {METERS_PER_MILE} from '../format/units';
 import {SECOND_MS} from '../time/durations';
 import type {TrackSeries} from './workoutTimeline';
 
@@ -16,7 +17,7 @@ export const STANDARD_DISTANCES_BY_SPORT: Record<
 > = {
   run: [
     {category: '1km', distanceM: 1_000, minimumDurationS: 130},
-    {category: '1mi', distanceM: 1_609.344, minimumDurationS: 220},
+    {category: '1mi', distanceM: METERS_PER_MILE, minimumDurationS: 220},
     {category: '5km', distanceM: 5_000, minimumDurationS: 750},
     {category: '10km', distanceM: 10_000, minimumDurationS: 1_560},
     {category: 'halfMarathon', distanceM: 21_097.5, minimumDurationS: 3_360},

@@ -1,3 +1,5 @@
+import {getDistanceM} from '../../../common/geometry/distance';
+import type {Position} from '../../../common/schemas/position';
 import type {SpeedLimits} from './speedLimits';
 
 /** Position noise that a step may add without counting as a jump. */
@@ -7,9 +9,11 @@ const JUMP_SPEED_FACTOR = 2;
 const NEIGHBOR_STEP_COUNT = 7;
 /** Fixes between two jumps this close in time are an excursion, and are discarded. */
 const MAXIMUM_EXCURSION_S = 30;
+/** A receiver's first fixes can be far off; a jump within this many discards those before it. */
+const COLD_START_FIX_COUNT = 5;
 
 export interface CorrectedTrack {
-  /** Distance from the first fix, for every input fix. */
+  /** Distance from the first fix; it does not decrease between fixes that are not outliers. */
   distancesM: Float64Array;
   /** 1 for a fix whose position is wrong. */
   outlierFlags: Uint8Array;
@@ -40,46 +44,69 @@ function getLocalMedianSpeedMps(
   return speedsMps.sort((a, b) => a - b)[(speedsMps.length - 1) >> 1];
 }
 
-/**
- * Replaces each implausibly fast step with the distance that the surrounding
- * speed would cover, or with none where the surrounding speed is implausible
- * too, as in a vehicle. Steps inside a pause add no distance.
- */
+/** Null for a plausible step; otherwise the distance that the surrounding speed would cover in its time. */
+function estimateJumpDistanceM(
+  rawDistancesM: Float64Array,
+  movingTimesS: Float64Array,
+  index: number,
+  maximumMps: number,
+): number | null {
+  const durationS = movingTimesS[index] - movingTimesS[index - 1];
+  const localMps = getLocalMedianSpeedMps(rawDistancesM, movingTimesS, index);
+  if (localMps > maximumMps) {
+    // The user is in a vehicle.
+    return 0;
+  }
+  const limitM =
+    Math.min(maximumMps, JUMP_SPEED_FACTOR * localMps) * durationS +
+    STEP_TOLERANCE_M;
+  return rawDistancesM[index] - rawDistancesM[index - 1] > limitM
+    ? localMps * durationS
+    : null;
+}
+
+/** Replaces the distance of each implausibly fast step with an estimate. Steps inside a pause add no distance. */
 export function correctGpsJumps(
+  positions: readonly Position[],
   rawDistancesM: Float64Array,
   movingTimesS: Float64Array,
   {ordinaryMps, maximumMps}: SpeedLimits,
 ): CorrectedTrack {
   const distancesM = new Float64Array(rawDistancesM.length);
   const outlierFlags = new Uint8Array(rawDistancesM.length);
-  let previousJumpIndex = 0;
+  let previousJumpIndex: number | null = null;
+  // The last fix before the current series of jumps.
+  let anchorIndex = 0;
   for (let index = 1; index < distancesM.length; index++) {
     const durationS = movingTimesS[index] - movingTimesS[index - 1];
-    let stepM =
+    const stepM =
       durationS > 0 ? rawDistancesM[index] - rawDistancesM[index - 1] : 0;
-    if (stepM > ordinaryMps * durationS + STEP_TOLERANCE_M) {
-      const localMps = getLocalMedianSpeedMps(
-        rawDistancesM,
-        movingTimesS,
-        index,
+    const estimatedM =
+      stepM > ordinaryMps * durationS + STEP_TOLERANCE_M
+        ? estimateJumpDistanceM(rawDistancesM, movingTimesS, index, maximumMps)
+        : null;
+    distancesM[index] = distancesM[index - 1] + (estimatedM ?? stepM);
+    if (estimatedM === null) {
+      continue;
+    }
+    if (
+      previousJumpIndex !== null &&
+      movingTimesS[index - 1] - movingTimesS[previousJumpIndex] <=
+        MAXIMUM_EXCURSION_S
+    ) {
+      outlierFlags.fill(1, previousJumpIndex, index);
+      distancesM[index] = Math.min(
+        distancesM[index],
+        distancesM[anchorIndex] +
+          getDistanceM(positions[anchorIndex], positions[index]),
       );
-      const isLocalSpeedPlausible = localMps <= maximumMps;
-      const limitMps = Math.min(maximumMps, JUMP_SPEED_FACTOR * localMps);
-      if (
-        !isLocalSpeedPlausible ||
-        stepM > limitMps * durationS + STEP_TOLERANCE_M
-      ) {
-        stepM = isLocalSpeedPlausible ? localMps * durationS : 0;
-        if (
-          movingTimesS[index - 1] - movingTimesS[previousJumpIndex] <=
-          MAXIMUM_EXCURSION_S
-        ) {
-          outlierFlags.fill(1, previousJumpIndex, index);
-        }
-        previousJumpIndex = index;
+    } else {
+      anchorIndex = index - 1;
+      if (index <= COLD_START_FIX_COUNT) {
+        outlierFlags.fill(1, 0, index);
       }
     }
-    distancesM[index] = distancesM[index - 1] + stepM;
+    previousJumpIndex = index;
   }
   return {distancesM, outlierFlags};
 }

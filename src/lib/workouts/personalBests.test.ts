@@ -1,5 +1,5 @@
 import {createWorkoutSummary} from '../../../test/fixtures/workoutRecords';
-import {findPersonalBests} from './personalBests';
+import {findPersonalBests, listWorkoutBests} from './personalBests';
 
 function createRun(date, durationS) {
   return createWorkoutSummary({
@@ -78,5 +78,21 @@ describe('findPersonalBests', () => {
         'distance',
       ).value,
     ).toBe(5000);
+  });
+});
+
+describe('listWorkoutBests', () => {
+  it('puts the time over the longest distance first', () => {
+    const run = createWorkoutSummary({
+      bestEfforts: [
+        {distanceM: 1000, durationS: 280},
+        {distanceM: 5000, durationS: 1500},
+      ],
+    });
+    expect(
+      listWorkoutBests(findPersonalBests([run]), run.id).map(
+        best => best.category,
+      ),
+    ).toEqual(['5km', '1km', 'distance']);
   });
 });

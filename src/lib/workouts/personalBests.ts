@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import {SPORTS, type Sport} from '../../models/healthRecords';
 import type {LocalDate} from '../../models/localDate';
 import type {
@@ -116,4 +117,16 @@ export function findPersonalBests(
       ];
     });
   });
+}
+
+/** The bests that one workout holds: its times from the longest distance down, then its distance and climb. */
+export function listWorkoutBests(
+  bests: readonly PersonalBest[],
+  workoutId: string,
+): PersonalBest[] {
+  const [totals, times] = partition(
+    bests.filter(best => best.result?.workoutId === workoutId),
+    ({category}) => category === 'distance' || category === 'elevationGain',
+  );
+  return [...times.reverse(), ...totals];
 }

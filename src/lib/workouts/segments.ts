@@ -8,6 +8,7 @@ import type {TrackSeries, WorkoutTimeline} from './workoutTimeline';
 const MINIMUM_SPLIT_M = 10;
 /** A shorter remainder after the last lap mark is the time taken to stop the watch. */
 const MINIMUM_FINAL_LAP_S = 10;
+const MINIMUM_BAR_RATIO = 0.12;
 
 /** A split, a lap or a pool length. */
 export interface Segment {
@@ -118,16 +119,33 @@ export function getLaps(
     : [];
 }
 
+/** False for the remainder that follows the last whole split. */
+export function isFullLength(
+  distanceM: number | null,
+  splitM: number,
+): boolean {
+  return (distanceM ?? 0) >= splitM - MINIMUM_SPLIT_M;
+}
+
 /** The index of the fastest segment that is at least `minimumDistanceM` long, or -1. */
 export function findFastestSegmentIndex(
   segments: readonly Segment[],
   minimumDistanceM: number,
 ): number {
   const speedsMps = segments.map(({distanceM, speedMps}) =>
-    (distanceM ?? 0) >= minimumDistanceM - MINIMUM_SPLIT_M
-      ? (speedMps ?? 0)
-      : 0,
+    isFullLength(distanceM, minimumDistanceM) ? (speedMps ?? 0) : 0,
   );
   const fastestMps = Math.max(0, ...speedsMps);
   return fastestMps > 0 ? speedsMps.indexOf(fastestMps) : -1;
+}
+
+/** Bar lengths from 0 to 1 that grow with speed, or with duration for segments without a distance. */
+export function getBarRatios(segments: readonly Segment[]): number[] {
+  const hasSpeeds = segments.some(segment => segment.speedMps !== null);
+  // Splits differ by a few percent; the square makes that visible, and keeps equal splits equal.
+  const values = segments.map(segment =>
+    hasSpeeds ? (segment.speedMps ?? 0) ** 2 : segment.durationS,
+  );
+  const highestValue = Math.max(Number.EPSILON, ...values);
+  return values.map(value => Math.max(MINIMUM_BAR_RATIO, value / highestValue));
 }

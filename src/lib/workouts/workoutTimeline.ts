@@ -15,6 +15,10 @@ import {SPEED_LIMITS_BY_SPORT} from './speedLimits';
 
 /** A shorter track is the drift of an indoor workout. */
 const MINIMUM_TRACK_LENGTH_M = 50;
+/** A longer track is thinned towards this many points, which bounds the work for each workout. */
+const TARGET_POINT_COUNT = 4_000;
+/** Keeps every fifth point at 1 Hz; wider spacing would cut corners. */
+const MAXIMUM_THINNING_INTERVAL_MS = 4_500;
 /** A track within this ratio of the device's distance is scaled to match it. */
 export const TRACK_DISTANCE_TOLERANCE_RATIO = 0.1;
 
@@ -37,25 +41,45 @@ export interface WorkoutTimeline {
   track: TrackSeries | null;
 }
 
-function selectValidPoints({
+/** Receivers without a fix report latitude and longitude 0. */
+function hasValidPosition({lat, lon}: TrackPoint): boolean {
+  return (
+    Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
+  );
+}
+
+/** The valid points inside the workout, strictly ascending in time and thinned if there are many. */
+function selectPoints({
   track = [],
   startMs,
   endMs,
 }: WorkoutRecord): TrackPoint[] {
-  // Receivers without a fix report latitude and longitude 0.
-  const points = track.filter(
-    ({lat, lon, timeMs}) =>
-      timeMs >= startMs &&
-      timeMs <= endMs &&
-      Math.abs(lat) <= 90 &&
-      Math.abs(lon) <= 180 &&
-      (lat !== 0 || lon !== 0),
+  const isSorted = track.every(
+    (point, index) => index === 0 || point.timeMs >= track[index - 1].timeMs,
   );
-  const isAscending = (point: TrackPoint, index: number): boolean =>
-    index === 0 || point.timeMs > points[index - 1].timeMs;
-  return points.every(isAscending)
-    ? points
-    : points.sort((a, b) => a.timeMs - b.timeMs).filter(isAscending);
+  const sortedPoints = isSorted
+    ? track
+    : [...track].sort((a, b) => a.timeMs - b.timeMs);
+  const intervalMs =
+    track.length > TARGET_POINT_COUNT
+      ? Math.min(
+          (endMs - startMs) / TARGET_POINT_COUNT,
+          MAXIMUM_THINNING_INTERVAL_MS,
+        )
+      : 0;
+  let previousMs = -Infinity;
+  return sortedPoints.filter((point, index) => {
+    const minimumGapMs = index === track.length - 1 ? 0 : intervalMs;
+    const isSelected =
+      point.timeMs - previousMs > minimumGapMs &&
+      point.timeMs >= startMs &&
+      point.timeMs <= endMs &&
+      hasValidPosition(point);
+    if (isSelected) {
+      previousMs = point.timeMs;
+    }
+    return isSelected;
+  });
 }
 
 function getTimesMs(points: readonly TrackPoint[]): Float64Array {
@@ -117,7 +141,7 @@ function createTimeline(
 export function buildWorkoutTimeline(record: WorkoutRecord): WorkoutTimeline {
   const recordedM =
     record.distanceM && record.distanceM > 0 ? record.distanceM : null;
-  const points = selectValidPoints(record);
+  const points = selectPoints(record);
   const rawDistancesM = getCumulativeDistancesM(points);
   const rawM = rawDistancesM[points.length - 1] ?? 0;
   if (rawM < MINIMUM_TRACK_LENGTH_M) {
@@ -139,6 +163,7 @@ export function buildWorkoutTimeline(record: WorkoutRecord): WorkoutTimeline {
     timeline.pauses,
   );
   const {distancesM, outlierFlags} = correctGpsJumps(
+    points,
     rawDistancesM,
     movingTimesS,
     SPEED_LIMITS_BY_SPORT[record.sport],

@@ -1,0 +1,15 @@
+import {getMinuteOfDay} from '../time/localDate';
+
+export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
+
+/** The part of the day that names a workout, such as "Morning run". */
+export function getDayPeriod(timeMs: number, utcOffsetMin: number): DayPeriod {
+  const hour = getMinuteOfDay(timeMs, utcOffsetMin) / 60;
+  if (hour < 4 || hour >= 22) {
+    return 'night';
+  }
+  if (hour < 12) {
+    return 'morning';
+  }
+  return hour < 17 ? 'afternoon' : 'evening';
+}
