@@ -1,3 +1,4 @@
+import {ROUTE_COLOR} from './dataColors';
 import type {ColorScheme} from './palette';
 
 export interface MapColors {
@@ -42,3 +43,24 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
     heatmap: 'rgba(180, 140, 255, 0.28)',
   },
 };
+
+export const LOOP_COLORS = {
+  familiar: ROUTE_COLOR,
+  new: '#12B886',
+  offRoad: '#E8772E',
+  cycleway: '#E8772E',
+  landmarks: '#E0479E',
+};
+/** For loops without a label, in order. */
+export const PLAIN_LOOP_COLORS = [
+  LOOP_COLORS.familiar,
+  LOOP_COLORS.new,
+  LOOP_COLORS.offRoad,
+];
+export const SURFACE_COLORS = {
+  offRoad: LOOP_COLORS.offRoad,
+  cycleway: '#12B886',
+  paved: '#8A97A6',
+};
+export const POI_COLOR = LOOP_COLORS.landmarks;
+export const DRINKING_WATER_COLOR = '#0AA5C2';

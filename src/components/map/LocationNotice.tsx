@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {UserPosition} from '../../hooks/useUserPosition';
-import {useServices} from '../../services/ServicesContext';
 import {StateCard} from '../states/StateCard';
+import {useLocationAction} from './useLocationAction';
 
 /** Says why there is no position and offers the next step. Place it inside a card or a sheet. */
 export function LocationNotice({
@@ -12,7 +12,7 @@ export function LocationNotice({
   requestPosition,
 }: Omit<UserPosition, 'position'>): ReactElement | null {
   const {t} = useTranslation('map');
-  const {permissions} = useServices();
+  const resolveLocation = useLocationAction({status, requestPosition});
   if (status === 'ready' || status === 'locating') {
     return null;
   }
@@ -26,8 +26,7 @@ export function LocationNotice({
       action={{
         label: t(`location.${status}.action`),
         variant: 'secondary',
-        onPress: () =>
-          status === 'blocked' ? permissions.openSettings() : requestPosition(),
+        onPress: resolveLocation,
       }}
     />
   );

@@ -4,13 +4,17 @@ import {
   LOOP_DISTANCE_TOLERANCE,
   type GenerateLoopsRequest,
 } from '../../../common/schemas/routing';
+import type {WorkoutRecord} from '../../models/healthRecords';
+import type {RoutePath} from '../../models/route';
+import {createRoutePath} from '../gpx/createRoutePath';
+import {buildWorkoutTimeline} from '../workouts/workoutTimeline';
 import type {PastTrack} from './pastTracks';
 
 /** A past workout is a loop from the start if it began and ended this close to it. */
 export const PAST_LOOP_START_RADIUS_M = 150;
 const MAX_PAST_LOOP_COUNT = 3;
 
-export function isWithinTolerance(
+function isWithinTolerance(
   distanceM: number,
   targetDistanceM: number,
 ): boolean {
@@ -51,4 +55,17 @@ export function findPastLoopIds(
     })
     .slice(0, MAX_PAST_LOOP_COUNT)
     .map(({workout}) => workout.id);
+}
+
+/** The workout's track, joined to `start` at both ends. Null if that is not within tolerance. */
+export function createPastLoopPath(
+  record: WorkoutRecord,
+  {start, targetDistanceM}: GenerateLoopsRequest,
+): RoutePath | null {
+  const {track} = buildWorkoutTimeline(record);
+  if (!track) {
+    return null;
+  }
+  const path = createRoutePath([start, ...track.points, start]);
+  return isWithinTolerance(path.distanceM, targetDistanceM) ? path : null;
 }

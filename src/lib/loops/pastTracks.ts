@@ -1,6 +1,12 @@
+import countBy from 'lodash/countBy';
+import maxBy from 'lodash/maxBy';
 import {getBounds, type Bounds} from '../../../common/geometry/bounds';
 import {decodePolyline} from '../../../common/geometry/polyline';
 import type {Position} from '../../../common/schemas/position';
+import {
+  routeSportSchema,
+  type RouteSport,
+} from '../../../common/schemas/routing';
 import type {WorkoutSummary} from '../../models/workout';
 import {mapInChunks} from '../async/mapInChunks';
 
@@ -24,4 +30,15 @@ export async function decodePastTracks(
 ): Promise<PastTrack[]> {
   const tracks = await mapInChunks(workouts, decodePastTrack);
   return tracks.filter(track => track !== null);
+}
+
+const USUAL_SPORT_TRACK_COUNT = 30;
+
+/** The most frequent sport among the first of `tracks`; running without a history. */
+export function findUsualSport(tracks: readonly PastTrack[]): RouteSport {
+  const trackCounts = countBy(
+    tracks.slice(0, USUAL_SPORT_TRACK_COUNT),
+    track => track.workout.sport,
+  );
+  return maxBy(routeSportSchema.options, sport => trackCounts[sport]) ?? 'run';
 }

@@ -2,11 +2,8 @@ import type {RouteSport} from '../../../common/schemas/routing';
 import type {LocalDate} from '../../models/localDate';
 import type {WorkoutSummary} from '../../models/workout';
 import {getMedian} from '../scoring/baseline';
-import {
-  BASELINE_WINDOW_DAY_COUNT,
-  MIN_BASELINE_WORKOUT_COUNT,
-} from '../scoring/constants';
-import {getTrailingRange} from '../time/localDate';
+import {MIN_BASELINE_WORKOUT_COUNT} from '../scoring/constants';
+import {selectWorkoutWindow} from '../scoring/workoutWindow';
 import {getFlatDistanceM} from './routeDuration';
 
 type MeasuredWorkout = WorkoutSummary & {distanceM: number};
@@ -21,18 +18,6 @@ export interface SportBaseline {
   /** With the elevation gain converted to flat distance. */
   flatSpeedMps: number | null;
   effortPerFlatMeter: number | null;
-}
-
-/** The baseline window of `workouts`, which are ordered newest first. */
-export function getWindowWorkouts<Workout extends WorkoutSummary>(
-  workouts: readonly Workout[],
-  today: LocalDate,
-): Workout[] {
-  const {startDate} = getTrailingRange(today, BASELINE_WINDOW_DAY_COUNT);
-  return workouts.filter(
-    (workout, index) =>
-      workout.date >= startDate || index < MIN_BASELINE_WORKOUT_COUNT,
-  );
 }
 
 /** Null while there are too few values for a baseline. */
@@ -52,9 +37,10 @@ export function getSportBaseline(
 ): SportBaseline {
   const sportWorkouts = workouts
     .filter(workout => workout.sport === sport)
-    .filter(isMeasured);
-  const recentWorkouts = getWindowWorkouts(sportWorkouts, today);
-  const effortWorkouts = getWindowWorkouts(
+    .filter(isMeasured)
+    .reverse();
+  const recentWorkouts = selectWorkoutWindow(sportWorkouts, today);
+  const effortWorkouts = selectWorkoutWindow(
     sportWorkouts.filter(({effort}) => effort !== null),
     today,
   );

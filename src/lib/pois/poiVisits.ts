@@ -93,13 +93,23 @@ export async function findPoiVisits(
   return [...visitsByPoi.values()].reverse();
 }
 
+/** Nearest first. */
+export function sortPoisByDistance(
+  pois: readonly PointOfInterest[],
+  position: Position,
+): NearbyPoi[] {
+  return sortBy(
+    pois.map(poi => ({poi, distanceM: getDistanceM(position, poi.position)})),
+    'distanceM',
+  );
+}
+
 /** The points within `NEARBY_POI_RADIUS_M` of `position`, nearest first. */
 export function findNearbyPois(
   pois: readonly PointOfInterest[],
   position: Position,
 ): NearbyPoi[] {
-  const nearbyPois = pois
-    .map(poi => ({poi, distanceM: getDistanceM(position, poi.position)}))
-    .filter(({distanceM}) => distanceM <= NEARBY_POI_RADIUS_M);
-  return sortBy(nearbyPois, 'distanceM');
+  return sortPoisByDistance(pois, position).filter(
+    ({distanceM}) => distanceM <= NEARBY_POI_RADIUS_M,
+  );
 }

@@ -8,6 +8,8 @@ import {
   type SaveRouteResult,
 } from '../../db/user/routeRepository';
 import {FREE_DRAWN_ROUTE_COUNT} from '../../lib/entitlement/featureAccess';
+import {generateGpxChunks, GPX_MIME_TYPE} from '../../lib/gpx/writeGpx';
+import {createGpxTrack, getGpxFileName} from '../../lib/routes/routeGpx';
 import type {Route, RouteSummary} from '../../models/route';
 import {baseApi} from '../baseApi';
 import {createQueryFn} from '../createQueryFn';
@@ -59,6 +61,19 @@ export const routesApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Route'],
     }),
+    shareRoute: build.mutation<null, Route>({
+      queryFn: createQueryFn(async (route, {services}) => {
+        const file = await services.files.createTemporaryFile(
+          getGpxFileName(route.name),
+          GPX_MIME_TYPE,
+        );
+        for (const chunk of generateGpxChunks([createGpxTrack(route)])) {
+          await file.append(chunk);
+        }
+        await file.share();
+        return null;
+      }),
+    }),
   }),
 });
 
@@ -69,4 +84,5 @@ export const {
   useSaveRouteMutation,
   useRenameRouteMutation,
   useDeleteRouteMutation,
+  useShareRouteMutation,
 } = routesApi;

@@ -1,0 +1,123 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import type {PointOfInterest} from '../../../../common/schemas/pois';
+import type {Position} from '../../../../common/schemas/position';
+import {IconButton} from '../../../components/IconButton';
+import {useScreenInsets} from '../../../hooks/useScreenInsets';
+import type {UserPosition} from '../../../hooks/useUserPosition';
+import {RouteDraftCard} from '../../drawing/RouteDraftCard';
+import type {LoopRequest} from '../planner/loopOptions';
+import type {DrinkingWater} from '../useDrinkingWater';
+import {FocusedPoiCard} from './FocusedPoiCard';
+import {LocationBanner} from './LocationBanner';
+import {MapActions} from './MapActions';
+import {MapSearchBar} from './MapSearchBar';
+import {PoiSearchResults} from './PoiSearchResults';
+import {WaterNotice} from './WaterNotice';
+
+/** The locate button sits above the map's credit. */
+const LOCATE_BUTTON_OFFSET = 26;
+
+interface ExploreOverlayProps {
+  userPosition: UserPosition;
+  mapCenter: Position;
+  focusedPoi: PointOfInterest | null;
+  water: DrinkingWater;
+  /** The height of map that the cards at the bottom and the tab bar cover. */
+  coveredHeight: number;
+  onCoveredHeightChange: (height: number) => void;
+  onFocusPoi: (poi: PointOfInterest | null) => void;
+  onLocate: () => void;
+  onLayersPress: () => void;
+  onPlanLoop: (request: LoopRequest) => void;
+}
+
+/** The controls over the map while the planner is closed. */
+export function ExploreOverlay({
+  userPosition,
+  mapCenter,
+  focusedPoi,
+  water,
+  coveredHeight,
+  onCoveredHeightChange,
+  onFocusPoi,
+  onLocate,
+  onLayersPress,
+  onPlanLoop,
+}: ExploreOverlayProps): ReactElement {
+  const {t} = useTranslation('map');
+  const insets = useScreenInsets();
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim();
+
+  function selectPoi(poi: PointOfInterest): void {
+    Keyboard.dismiss();
+    setSearchText('');
+    onFocusPoi(poi);
+  }
+
+  return (
+    <>
+      {query === '' && (
+        <>
+          <View
+            className="absolute right-3"
+            style={{bottom: coveredHeight + LOCATE_BUTTON_OFFSET}}>
+            <IconButton
+              icon={LocateFixed}
+              variant="floating"
+              accessibilityLabel={t('actions.locate')}
+              onPress={onLocate}
+            />
+          </View>
+          <View
+            pointerEvents="box-none"
+            className="absolute inset-x-0 bottom-0 gap-2 px-4"
+            style={{paddingBottom: insets.tabBarBottom}}
+            onLayout={({nativeEvent: {layout}}) =>
+              layout.height > 0 && onCoveredHeightChange(layout.height)
+            }>
+            {focusedPoi ? (
+              <FocusedPoiCard
+                poi={focusedPoi}
+                userPosition={userPosition.position}
+                onPlanLoop={() =>
+                  onPlanLoop({
+                    startPoi: focusedPoi,
+                    includeLandmarks: focusedPoi.isNotable,
+                  })
+                }
+                onClose={() => onFocusPoi(null)}
+              />
+            ) : (
+              <>
+                <RouteDraftCard />
+                <MapActions onPlanLoop={() => onPlanLoop({})} />
+              </>
+            )}
+          </View>
+        </>
+      )}
+      <MapSearchBar
+        text={searchText}
+        onTextChange={setSearchText}
+        onLayersPress={onLayersPress}>
+        {query === '' ? (
+          <>
+            {!focusedPoi && <LocationBanner {...userPosition} />}
+            <WaterNotice {...water} />
+          </>
+        ) : (
+          <PoiSearchResults
+            query={query}
+            mapCenter={mapCenter}
+            userPosition={userPosition.position}
+            onSelect={selectPoi}
+          />
+        )}
+      </MapSearchBar>
+    </>
+  );
+}
