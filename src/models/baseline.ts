@@ -2,6 +2,8 @@ export interface Baseline {
   mean: number;
   /** Sample standard deviation, raised to the metric's floor. */
   standardDeviation: number;
+  /** Σ (sample − mean)², from which the baseline with one sample changed follows. */
+  squaredDeviationSum: number;
   sampleCount: number;
   status: 'learning' | 'ready';
 }

@@ -61,6 +61,8 @@ export interface DailyMetrics {
   /** True while a new source or method learns and an earlier one had a ready baseline. */
   isSourceChanged: boolean;
 
+  /** The latest mean of the resting-heart-rate baseline, which zones start from. */
+  restingBaselineBpm: number | null;
   zones: HeartRateZones | null;
   /** Workouts with heart rate that count towards the strain baseline. */
   strainWorkoutCount: number;
@@ -71,6 +73,8 @@ export interface DailyMetrics {
   stress: number | null;
   /** Days in the stress baseline. */
   stressDayCount: number;
+  /** Heart rate of the buckets that are awake and without steps. */
+  stressHeartRate: {source: string; baseline: Baseline} | null;
   stressIntervals: StressInterval[];
   previousDayStress: number | null;
 

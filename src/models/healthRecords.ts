@@ -2,9 +2,17 @@ import type {Position} from '../../common/schemas/position';
 
 export const SPORTS = ['run', 'walk', 'ride', 'swim', 'other'] as const;
 export type Sport = (typeof SPORTS)[number];
-export type SleepSampleStage =
-  'inBed' | 'awake' | 'asleep' | 'core' | 'deep' | 'rem';
-export type HrvMethod = 'sdnn' | 'rmssd';
+export const SLEEP_SAMPLE_STAGES = [
+  'inBed',
+  'awake',
+  'asleep',
+  'core',
+  'deep',
+  'rem',
+] as const;
+export type SleepSampleStage = (typeof SLEEP_SAMPLE_STAGES)[number];
+export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
+export type HrvMethod = (typeof HRV_METHODS)[number];
 
 /** Epoch milliseconds. */
 export interface TimeInterval {
@@ -53,6 +61,8 @@ export interface WorkoutRecord extends RecordMetadata, TimeInterval {
   lapTimesMs?: number[];
   poolLengthM?: number;
   track?: TrackPoint[];
+  /** True while the store holds a route that needs the user's consent; see `requestWorkoutTrack`. */
+  isTrackConsentRequired?: boolean;
 }
 
 export interface BloodPressureRecord extends RecordMetadata {

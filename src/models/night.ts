@@ -12,6 +12,9 @@ export interface SleepSegment extends TimeInterval {
 export interface SleepPeriod extends TimeInterval {
   source: string;
   utcOffsetMin: number;
+  /** The first and last instants asleep. `startMs` and `endMs` include time in bed. */
+  onsetMs: number;
+  wakeMs: number;
   asleepMin: number;
   /** Asleep time over the period's length, 0 to 1. */
   efficiency: number;

@@ -10,12 +10,16 @@ export interface DeviationFloor {
   absolute: number;
 }
 
-export function getMean(values: readonly number[]): number {
+export function getSum(values: readonly number[]): number {
   let sum = 0;
   for (let index = 0; index < values.length; index++) {
     sum += values[index];
   }
-  return values.length === 0 ? 0 : sum / values.length;
+  return sum;
+}
+
+export function getMean(values: readonly number[]): number {
+  return values.length === 0 ? 0 : getSum(values) / values.length;
 }
 
 export function getSquaredDeviationSum(
@@ -30,15 +34,18 @@ export function getSquaredDeviationSum(
   return sum;
 }
 
+export type Moments = Pick<
+  Baseline,
+  'mean' | 'squaredDeviationSum' | 'sampleCount'
+>;
+
 /** The sample standard deviation, raised to `floor`. */
 export function getStandardDeviation(
-  squaredDeviationSum: number,
-  sampleCount: number,
-  mean: number,
+  {mean, squaredDeviationSum, sampleCount}: Moments,
   floor: DeviationFloor,
 ): number {
   const variance =
-    sampleCount > 1 ? squaredDeviationSum / (sampleCount - 1) : 0;
+    sampleCount > 1 ? Math.max(0, squaredDeviationSum) / (sampleCount - 1) : 0;
   return Math.max(Math.sqrt(variance), floor.meanRatio * mean, floor.absolute);
 }
 
@@ -48,16 +55,38 @@ export function createBaseline(
   floor: DeviationFloor,
 ): Baseline {
   const mean = getMean(values);
+  const squaredDeviationSum = getSquaredDeviationSum(values, mean);
+  const sampleCount = values.length;
   return {
     mean,
     standardDeviation: getStandardDeviation(
-      getSquaredDeviationSum(values, mean),
-      values.length,
-      mean,
+      {mean, squaredDeviationSum, sampleCount},
       floor,
     ),
-    sampleCount: values.length,
-    status: values.length >= minSampleCount ? 'ready' : 'learning',
+    squaredDeviationSum,
+    sampleCount,
+    status: sampleCount >= minSampleCount ? 'ready' : 'learning',
+  };
+}
+
+/** The comparison had the day's value been `newValue`; the day is one of its baseline's samples. */
+export function replaceComparedValue(
+  {value, baseline}: BaselineComparison,
+  newValue: number,
+  floor: DeviationFloor,
+): BaselineComparison {
+  const {sampleCount} = baseline;
+  const mean = baseline.mean + (newValue - value) / sampleCount;
+  const squaredDeviationSum =
+    baseline.squaredDeviationSum +
+    (newValue - value) * (newValue - mean + value - baseline.mean);
+  const standardDeviation = getStandardDeviation(
+    {mean, squaredDeviationSum, sampleCount},
+    floor,
+  );
+  return {
+    value: newValue,
+    baseline: {...baseline, mean, squaredDeviationSum, standardDeviation},
   };
 }
 

@@ -1,4 +1,6 @@
+import type {WorkoutHeartRate} from '../../models/daySummary';
 import type {HeartRateZones} from '../../models/workout';
+import {getSum} from './baseline';
 import {ZONE_EDGE_RATIOS, ZONE_WEIGHTS} from './constants';
 
 /** Edges are whole beats, so that the ranges on screen are the ones that score. */
@@ -40,5 +42,24 @@ export function getEffort(zoneDurationsS: readonly number[]): number {
     (effort, durationS, zoneIndex) =>
       effort + (durationS / 60) * ZONE_WEIGHTS[zoneIndex],
     0,
+  );
+}
+
+/** Whole seconds in zones 1 to 5. */
+export function getZoneDurationsS(
+  {minBpm, durationsS}: WorkoutHeartRate,
+  zones: HeartRateZones,
+): number[] {
+  const limitIndexes = [
+    0,
+    ...zones.edgesBpm.map(edgeBpm => Math.max(0, edgeBpm - minBpm)),
+    durationsS.length,
+  ];
+  return ZONE_WEIGHTS.map((_, zoneIndex) =>
+    Math.round(
+      getSum(
+        durationsS.slice(limitIndexes[zoneIndex], limitIndexes[zoneIndex + 1]),
+      ),
+    ),
   );
 }

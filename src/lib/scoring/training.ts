@@ -1,0 +1,250 @@
+import type {BaselineComparison} from '../../models/baseline';
+import type {DailyMetrics} from '../../models/dailyMetrics';
+import type {DayWorkout, TrainingWorkout} from '../../models/daySummary';
+import type {Sport} from '../../models/healthRecords';
+import type {LocalDate} from '../../models/localDate';
+import type {HeartRateZones} from '../../models/workout';
+import {toDayIndex} from '../time/localDate';
+import {createBaseline, getMedian} from './baseline';
+import {
+  BASELINE_WINDOW_DAY_COUNT,
+  DEVIATION_FLOORS,
+  MIN_BASELINE_WORKOUT_COUNT,
+  ROLLING_EFFORT_DAY_COUNT,
+} from './constants';
+import {findObservedMaximumBpm} from './maximumHeartRate';
+import {RollingWindow} from './rollingWindow';
+import {getStrain} from './strain';
+import {
+  countWorkoutsBefore,
+  findMainSport,
+  selectWorkoutWindow,
+} from './workoutWindow';
+import {createZones, getEffort, getZoneDurationsS} from './zones';
+
+export type TrainingMetrics = Pick<
+  DailyMetrics,
+  'zones' | 'strainWorkoutCount' | 'effort' | 'strain' | 'rollingEffort'
+>;
+
+export interface WorkoutScore {
+  id: string;
+  date: LocalDate;
+  effort: number | null;
+  zoneDurationsS: number[] | null;
+}
+
+export interface MainSport {
+  sport: Sport;
+  medianDurationMin: number;
+}
+
+function listDailyEfforts(oldestFirst: readonly TrainingWorkout[]): number[] {
+  const efforts: number[] = [];
+  oldestFirst.forEach(({date, effort}, index) => {
+    if (index > 0 && date === oldestFirst[index - 1].date) {
+      efforts[efforts.length - 1] += effort ?? 0;
+    } else {
+      efforts.push(effort ?? 0);
+    }
+  });
+  return efforts;
+}
+
+export class TrainingScorer {
+  /** The scores of the workouts on the days scored so far. */
+  readonly workoutScores: WorkoutScore[] = [];
+
+  private readonly heartRateWorkouts: TrainingWorkout[];
+  private readonly effortWorkouts: TrainingWorkout[];
+  private readonly workoutsBySport: Record<Sport, TrainingWorkout[]> = {
+    run: [],
+    walk: [],
+    ride: [],
+    swim: [],
+    other: [],
+  };
+  private readonly effortsByDayIndex = new Map<number, number>();
+  private readonly rollingEfforts = new RollingWindow();
+
+  /** `workouts` is the whole history, oldest first; those before `firstDate` have their effort. */
+  constructor(
+    workouts: readonly TrainingWorkout[],
+    firstDate: LocalDate,
+    private readonly maximumBpmSetting: number | null,
+  ) {
+    const earlierWorkouts = workouts.slice(
+      0,
+      countWorkoutsBefore(workouts, firstDate),
+    );
+    this.heartRateWorkouts = workouts.filter(({peakBpm}) => peakBpm !== null);
+    this.effortWorkouts = earlierWorkouts.filter(({effort}) => effort !== null);
+    earlierWorkouts.forEach(workout =>
+      this.workoutsBySport[workout.sport].push(workout),
+    );
+
+    for (const {date, effort} of selectWorkoutWindow(
+      this.effortWorkouts,
+      firstDate,
+      BASELINE_WINDOW_DAY_COUNT + ROLLING_EFFORT_DAY_COUNT,
+    )) {
+      this.addEffort(toDayIndex(date), effort ?? 0);
+    }
+    const firstDayIndex = toDayIndex(firstDate);
+    for (
+      let dayIndex = firstDayIndex - BASELINE_WINDOW_DAY_COUNT + 1;
+      dayIndex < firstDayIndex;
+      dayIndex++
+    ) {
+      this.addRollingEffort(dayIndex);
+    }
+  }
+
+  /** Call for each date from `firstDate` on, in order. */
+  scoreDay(
+    dayIndex: number,
+    date: LocalDate,
+    workouts: readonly DayWorkout[],
+    restingBpm: number | null,
+  ): {training: TrainingMetrics; mainSport: MainSport | null} {
+    const zones = this.getZones(date, restingBpm);
+    workouts.forEach(workout =>
+      this.addWorkout(dayIndex, date, workout, zones),
+    );
+    this.addRollingEffort(dayIndex);
+
+    const effort = zones ? (this.effortsByDayIndex.get(dayIndex) ?? 0) : null;
+    const window = selectWorkoutWindow(this.effortWorkouts, date);
+    if (effort === null || window.length < MIN_BASELINE_WORKOUT_COUNT) {
+      const heartRateCount = selectWorkoutWindow(
+        this.heartRateWorkouts,
+        date,
+      ).length;
+      const strainWorkoutCount = Math.min(
+        heartRateCount,
+        MIN_BASELINE_WORKOUT_COUNT - 1,
+      );
+      return {
+        training: {
+          zones,
+          strainWorkoutCount,
+          effort,
+          strain: null,
+          rollingEffort: null,
+        },
+        mainSport: null,
+      };
+    }
+    return {
+      training: {
+        zones,
+        strainWorkoutCount: window.length,
+        effort,
+        strain:
+          effort === 0
+            ? 0
+            : getStrain(effort, getMedian(listDailyEfforts(window))),
+        rollingEffort: this.compareRollingEffort(dayIndex),
+      },
+      mainSport: this.measureMainSport(window, date),
+    };
+  }
+
+  private getZones(
+    date: LocalDate,
+    restingBpm: number | null,
+  ): HeartRateZones | null {
+    const maximumBpm =
+      this.maximumBpmSetting ??
+      findObservedMaximumBpm(this.heartRateWorkouts, date);
+    if (
+      maximumBpm === null ||
+      restingBpm === null ||
+      maximumBpm <= restingBpm
+    ) {
+      return null;
+    }
+    return createZones(
+      maximumBpm,
+      Math.round(restingBpm),
+      this.maximumBpmSetting === null ? 'observed' : 'setting',
+    );
+  }
+
+  private addWorkout(
+    dayIndex: number,
+    date: LocalDate,
+    {id, sport, movingDurationS, heartRate}: DayWorkout,
+    zones: HeartRateZones | null,
+  ): void {
+    const zoneDurationsS =
+      heartRate && zones && getZoneDurationsS(heartRate, zones);
+    const effort = zoneDurationsS && getEffort(zoneDurationsS);
+    const workout = {
+      id,
+      date,
+      sport,
+      movingDurationS,
+      peakBpm: heartRate?.peakBpm ?? null,
+      effort,
+    };
+    this.workoutScores.push({id, date, effort, zoneDurationsS});
+    this.workoutsBySport[sport].push(workout);
+    if (effort !== null) {
+      this.effortWorkouts.push(workout);
+      this.addEffort(dayIndex, effort);
+    }
+  }
+
+  private addEffort(dayIndex: number, effort: number): void {
+    this.effortsByDayIndex.set(
+      dayIndex,
+      (this.effortsByDayIndex.get(dayIndex) ?? 0) + effort,
+    );
+  }
+
+  /** A week that begins before the first workout is missing, not zero. */
+  private addRollingEffort(dayIndex: number): void {
+    const firstDayIndex = dayIndex - ROLLING_EFFORT_DAY_COUNT;
+    if (
+      this.effortWorkouts.length === 0 ||
+      firstDayIndex < toDayIndex(this.effortWorkouts[0].date)
+    ) {
+      return;
+    }
+    let sum = 0;
+    for (let index = firstDayIndex; index < dayIndex; index++) {
+      sum += this.effortsByDayIndex.get(index) ?? 0;
+    }
+    this.rollingEfforts.addValue(dayIndex, sum);
+  }
+
+  private compareRollingEffort(dayIndex: number): BaselineComparison | null {
+    const sums = this.rollingEfforts.listValues(dayIndex);
+    // Its readiness is that of strain, which the caller has checked.
+    return sums.length === 0
+      ? null
+      : {
+          value: sums[sums.length - 1],
+          baseline: createBaseline(sums, 1, DEVIATION_FLOORS.effort),
+        };
+  }
+
+  private measureMainSport(
+    window: readonly TrainingWorkout[],
+    date: LocalDate,
+  ): MainSport | null {
+    const sport = findMainSport(window);
+    const workouts = sport
+      ? selectWorkoutWindow(this.workoutsBySport[sport], date)
+      : [];
+    if (!sport || workouts.length < MIN_BASELINE_WORKOUT_COUNT) {
+      return null;
+    }
+    return {
+      sport,
+      medianDurationMin:
+        getMedian(workouts.map(workout => workout.movingDurationS)) / 60,
+    };
+  }
+}
