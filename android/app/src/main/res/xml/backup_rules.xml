@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 11 and earlier. Keep in step with data_extraction_rules.xml. -->
+<full-backup-content>
+  <include domain="file" path="user"/>
+  <include domain="database" path="RKStorage"/>
+  <include domain="database" path="RKStorage-wal"/>
+</full-backup-content>
