@@ -1,7 +1,11 @@
 import type {DailyMetrics, DayDetail} from '../../models/dailyMetrics';
 import type {BloodPressureRecord} from '../../models/healthRecords';
 import type {DateRange, LocalDate} from '../../models/localDate';
-import type {WorkoutDetail, WorkoutSummary} from '../../models/workout';
+import type {
+  PersonalBest,
+  WorkoutDetail,
+  WorkoutSummary,
+} from '../../models/workout';
 
 export interface HistoryExtent {
   /** The earliest visible date that has data; null without any. */
@@ -22,6 +26,8 @@ export interface HealthHistory {
   /** Newest first, without duplicates; the whole visible history when `range` is omitted. */
   listWorkoutSummaries(range?: DateRange): Promise<WorkoutSummary[]>;
   getWorkoutDetail(workoutId: string): Promise<WorkoutDetail | null>;
+  /** Ranked on all history; a best before the first visible date has no result. */
+  listPersonalBests(): Promise<PersonalBest[]>;
   /** Newest first. */
   listBloodPressureRecords(range?: DateRange): Promise<BloodPressureRecord[]>;
   listSleepSources(): Promise<string[]>;

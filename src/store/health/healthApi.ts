@@ -2,7 +2,11 @@ import type {HistoryExtent} from '../../db/health/healthHistory';
 import type {DailyMetrics, DayDetail} from '../../models/dailyMetrics';
 import type {BloodPressureRecord} from '../../models/healthRecords';
 import type {DateRange, LocalDate} from '../../models/localDate';
-import type {WorkoutDetail, WorkoutSummary} from '../../models/workout';
+import type {
+  PersonalBest,
+  WorkoutDetail,
+  WorkoutSummary,
+} from '../../models/workout';
 import {baseApi} from '../baseApi';
 import {createQueryFn} from '../createQueryFn';
 
@@ -34,6 +38,10 @@ export const healthApi = baseApi.injectEndpoints({
       ),
       providesTags: ['Health'],
     }),
+    listPersonalBests: build.query<PersonalBest[], void>({
+      queryFn: createQueryFn((_, {history}) => history.listPersonalBests()),
+      providesTags: ['Health'],
+    }),
     listBloodPressureRecords: build.query<
       BloodPressureRecord[],
       DateRange | undefined
@@ -56,6 +64,7 @@ export const {
   useGetDayDetailQuery,
   useListWorkoutSummariesQuery,
   useGetWorkoutDetailQuery,
+  useListPersonalBestsQuery,
   useListBloodPressureRecordsQuery,
   useListSleepSourcesQuery,
 } = healthApi;

@@ -45,6 +45,7 @@ export const healthSyncSlice = createSlice({
       state.skippedRecordCount = action.payload.skippedRecordCount;
       state.importProgress = null;
     },
+    healthDataErased: () => initialState,
     healthSyncFailed(state) {
       state.status = 'failed';
       state.importProgress = null;
@@ -53,6 +54,7 @@ export const healthSyncSlice = createSlice({
 });
 
 export const {
+  healthDataErased,
   healthSyncStarted,
   healthImportProgressed,
   healthSyncSucceeded,
