@@ -1,0 +1,26 @@
+import {uniformFloat64} from 'pure-rand/distribution/uniformFloat64';
+import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
+import {hashId} from '../../src/lib/sync/hashId';
+
+export interface Noise {
+  getUniform(min: number, max: number): number;
+  /** Bell-shaped, and within three standard deviations. */
+  getNormal(mean: number, standardDeviation: number): number;
+  getBoolean(probability: number): boolean;
+}
+
+/** Each `seed` has its own stream, so a day's records do not depend on which others are generated. */
+export function createNoise(seed: string): Noise {
+  const generator = xoroshiro128plus(hashId(seed) | 0);
+  const getUnit = (): number => uniformFloat64(generator);
+  // The first outputs of similar seeds are correlated.
+  for (let index = 0; index < 4; index++) {
+    getUnit();
+  }
+  return {
+    getUniform: (min, max) => min + (max - min) * getUnit(),
+    getNormal: (mean, standardDeviation) =>
+      mean + 2 * standardDeviation * (getUnit() + getUnit() + getUnit() - 1.5),
+    getBoolean: probability => getUnit() < probability,
+  };
+}
