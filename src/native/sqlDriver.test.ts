@@ -1,0 +1,110 @@
+import {mkdir} from '@dr.pogodin/react-native-fs';
+import {open} from '@op-engineering/op-sqlite';
+import range from 'lodash/range';
+import {createDatabase} from '../db/database';
+import {sqlDriver, SYNCHRONOUS_ROW_COUNT} from './sqlDriver';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  mkdir: jest.fn(),
+  DocumentDirectoryPath: '/files',
+  LibraryDirectoryPath: require('react-native').Platform.select({
+    ios: '/files',
+  }),
+}));
+jest.mock('@op-engineering/op-sqlite', () => ({open: jest.fn()}));
+
+const executeOffThread = jest.fn();
+
+/** The library's API over real SQLite. */
+function createLibraryDatabase(sqlite) {
+  function execute(sql, parameters) {
+    const [{columns = [], values = []} = {}] = sqlite.exec(sql, parameters);
+    const toScalar = value =>
+      ArrayBuffer.isView(value) ? new Uint8Array(value).buffer : value;
+    return {
+      rows: values.map(row =>
+        Object.fromEntries(
+          columns.map((column, index) => [column, toScalar(row[index])]),
+        ),
+      ),
+    };
+  }
+  return {
+    execute: async (sql, parameters) => execute(sql, parameters),
+    prepareStatement(sql) {
+      let boundParameters;
+      return {
+        bindSync: parameters => (boundParameters = parameters),
+        executeSync: () => execute(sql, boundParameters),
+        execute: async () => executeOffThread(execute(sql, boundParameters)),
+      };
+    },
+  };
+}
+
+async function openTable() {
+  const database = createDatabase(await sqlDriver.open('health'));
+  await database.execute(
+    'CREATE TABLE sample (id INTEGER PRIMARY KEY, payload BLOB)',
+  );
+  return database;
+}
+
+const insertIds = (database, ids) =>
+  database.runTransaction(connection =>
+    connection.executeMany(
+      'INSERT INTO sample (id) VALUES (?)',
+      ids.map(id => [id]),
+    ),
+  );
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  const sqlJs = await require('sql.js')();
+  jest
+    .mocked(open)
+    .mockReturnValue(createLibraryDatabase(new sqlJs.Database()));
+});
+
+test.each([
+  ['health', true],
+  ['user', false],
+] as const)(
+  'the %s database has its own directory, with backup exclusion %s',
+  async (name, isExcluded) => {
+    await sqlDriver.open(name);
+    expect(mkdir).toHaveBeenCalledWith(`/files/${name}`, {
+      NSURLIsExcludedFromBackupKey: isExcluded,
+    });
+    expect(open).toHaveBeenCalledWith({
+      name: `${name}.db`,
+      location: `/files/${name}`,
+    });
+  },
+);
+
+test('a blob comes back as bytes', async () => {
+  const database = await openTable();
+  await database.execute('INSERT INTO sample VALUES (?, ?)', [
+    1,
+    Uint8Array.of(7, 8),
+  ]);
+  expect(await database.execute('SELECT * FROM sample')).toEqual([
+    {id: 1, payload: Uint8Array.of(7, 8)},
+  ]);
+});
+
+test('many rows are written inside a transaction, yielding between batches', async () => {
+  const database = await openTable();
+  await insertIds(database, range(2.5 * SYNCHRONOUS_ROW_COUNT));
+  expect(
+    await database.execute('SELECT count(*) AS rowCount FROM sample'),
+  ).toEqual([{rowCount: 2.5 * SYNCHRONOUS_ROW_COUNT}]);
+  expect(executeOffThread).toHaveBeenCalledTimes(2);
+});
+
+test('a failing row rolls back the rows before it', async () => {
+  const database = await openTable();
+  await expect(insertIds(database, [1, 2, 1])).rejects.toThrow('UNIQUE');
+  expect(await database.execute('SELECT * FROM sample')).toEqual([]);
+});
