@@ -2,6 +2,8 @@ import type {Position} from '../schemas/position';
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along a meridian. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Great-circle distance by the haversine formula. */
 export function getDistanceM(from: Position, to: Position): number {

@@ -1,9 +1,7 @@
 import simplify from 'simplify-js';
 import type {Position} from '../schemas/position';
 import {wrapAngleDeg} from './bearing';
-import {EARTH_RADIUS_M, RADIANS_PER_DEGREE} from './distance';
-
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+import {METERS_PER_DEGREE, RADIANS_PER_DEGREE} from './distance';
 
 /** Returns the subset of `positions` that keeps the line's shape to about `toleranceM`. */
 export function simplifyPositions<T extends Position>(

@@ -42,6 +42,9 @@ export type Accent = Settings['accent'];
 export type UnitSystem = Settings['unitSystem'];
 export type NotificationType = keyof Settings['notifications'];
 
+export const NOTIFICATION_TYPES =
+  settingsSchema.shape.notifications.keyof().options;
+
 export function createDefaultSettings(unitSystem: UnitSystem): Settings {
   return {
     isOnboardingComplete: false,

@@ -5,9 +5,16 @@ import type {Services} from '../services/services';
 import {baseApi} from './baseApi';
 import {readClock} from './clock/clockSlice';
 import {restoreEntitlement} from './entitlement/entitlementSlice';
+import {addGuidanceListeners} from './guidance/guidanceListeners';
+import {restoreGuidance} from './guidance/guidancePersistence';
 import {addHealthListeners} from './health/healthListeners';
 import type {StartListening} from './listeners';
+import {addNotificationListeners} from './notifications/notificationListeners';
 import {rootReducer} from './rootReducer';
+import {
+  addRouteDraftListeners,
+  restoreRouteDraft,
+} from './routeDraft/routeDraftPersistence';
 import {storedSettings} from './settings/settingsSlice';
 import type {AppStore, StoreDependencies} from './storeTypes';
 
@@ -41,10 +48,17 @@ export async function openAppStore(services: Services): Promise<AppStore> {
         .concat(baseApi.middleware),
   }) as AppStore;
 
-  await store.dispatch(restoreEntitlement());
+  await Promise.all([
+    store.dispatch(restoreEntitlement()),
+    store.dispatch(restoreGuidance()),
+    store.dispatch(restoreRouteDraft()),
+  ]);
 
   const startListening = listenerMiddleware.startListening as StartListening;
+  addGuidanceListeners(startListening);
   addHealthListeners(startListening);
+  addNotificationListeners(startListening);
+  addRouteDraftListeners(startListening);
   return store;
 }
 

@@ -3,6 +3,8 @@ import {baseApi} from './baseApi';
 import {clockSlice} from './clock/clockSlice';
 import {connectivitySlice} from './connectivity/connectivitySlice';
 import {entitlementSlice} from './entitlement/entitlementSlice';
+import {guidanceSlice} from './guidance/guidanceSlice';
+import {routeDraftSlice} from './routeDraft/routeDraftSlice';
 import {healthSyncSlice} from './health/healthSyncSlice';
 import {settingsSlice} from './settings/settingsSlice';
 
@@ -11,6 +13,8 @@ export const rootReducer = combineSlices(
   clockSlice,
   connectivitySlice,
   entitlementSlice,
+  guidanceSlice,
   healthSyncSlice,
+  routeDraftSlice,
   settingsSlice,
 );

@@ -1,4 +1,4 @@
-import {MIN_HARD_RECOVERY, MIN_EASY_RECOVERY} from '../lib/scoring/constants';
+import {getRecoveryLevel} from '../lib/today/scoreLevels';
 
 export type GradientColors = [string, string];
 
@@ -32,11 +32,12 @@ export const ZONE_COLORS = [
 export const HEART_RATE_COLOR = '#F0475B';
 export const ROUTE_COLOR = '#0091FF';
 
+const RECOVERY_GRADIENTS = {
+  low: DATA_GRADIENTS.lowRecovery,
+  moderate: DATA_GRADIENTS.moderateRecovery,
+  high: DATA_GRADIENTS.recovery,
+};
+
 export function getRecoveryGradient(recovery: number): GradientColors {
-  if (recovery < MIN_EASY_RECOVERY) {
-    return DATA_GRADIENTS.lowRecovery;
-  }
-  return recovery < MIN_HARD_RECOVERY
-    ? DATA_GRADIENTS.moderateRecovery
-    : DATA_GRADIENTS.recovery;
+  return RECOVERY_GRADIENTS[getRecoveryLevel(recovery)];
 }
