@@ -143,7 +143,14 @@ module.exports = {
     restrictImports(['common/**'], [appCode, phoneOnlyCode, impureCode]),
     restrictImports(['functions/**'], [appCode]),
     {
-      files: ['functions/**', 'dev/**', 'bench/**', 'test/**', '*.test.*'],
+      files: [
+        'functions/**',
+        'dev/**',
+        'bench/**',
+        'scripts/**',
+        'test/**',
+        '*.test.*',
+      ],
       env: {node: true},
     },
     {files: ['test/**', '*.test.*'], env: {jest: true}},

@@ -38,8 +38,6 @@ const TRANSFORMED_PACKAGES = [
   'jose',
   '@exodus',
   'encoding-sniffer',
-  'delaunator',
-  'robust-predicates',
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
