@@ -1,7 +1,7 @@
 import {uniformFloat64} from 'pure-rand/distribution/uniformFloat64';
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
 import {
-  EARTH_RADIUS_M,
+  METERS_PER_DEGREE,
   getCumulativeDistancesM,
   RADIANS_PER_DEGREE,
 } from '../common/geometry/distance';
@@ -16,8 +16,6 @@ import {
 import {updateGuidance} from '../src/lib/guidance/updateGuidance';
 import {SECOND_MS} from '../src/lib/time/durations';
 import type {LocationFix} from '../src/services/location';
-
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export function createFix(
   {lat, lon}: Position,

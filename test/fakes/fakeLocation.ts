@@ -4,6 +4,8 @@ import type {Clock, Unsubscribe} from '../../src/services/system';
 import {Emitter} from './emitter';
 
 export class FakeLocation implements LocationProvider {
+  watcherCount = 0;
+  readonly errors = new Emitter<Error>();
   private readonly fixes = new Emitter<LocationFix>();
 
   /** A null `position` means that no fix is available. */
@@ -19,8 +21,23 @@ export class FakeLocation implements LocationProvider {
     return this.createFix(this.position);
   }
 
-  watchFixes(onFix: (fix: LocationFix) => void): Unsubscribe {
-    return this.fixes.subscribe(onFix);
+  /** Delivers the current position at once, as a phone with a recent fix does. */
+  watchFixes(
+    onFix: (fix: LocationFix) => void,
+    onError: (error: Error) => void,
+  ): Unsubscribe {
+    const subscriptions = [
+      this.fixes.subscribe(onFix),
+      this.errors.subscribe(onError),
+    ];
+    this.watcherCount++;
+    void Promise.resolve().then(
+      () => this.position && this.emitFix(this.position),
+    );
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      this.watcherCount--;
+    };
   }
 
   emitFix(fix: Position & Partial<LocationFix>): void {

@@ -1,7 +1,7 @@
 import type {TNode} from 'txml/txml';
 import type {Position} from '../../../common/schemas/position';
 import {GpxError} from './gpxError';
-import {findChildren, getChildText, parseXml} from './parseXml';
+import {findChildren, getChildText, getChildValue, parseXml} from './parseXml';
 
 const ROOT_TAG_PATTERN = /^(?:[^:]+:)?gpx$/;
 /** Devices write values such as -32768 and 1e25 for a missing elevation. */
@@ -51,12 +51,12 @@ function parsePoints(
         `${tagName} at index ${index} has an invalid lat or lon`,
       );
     }
-    const timeMs = Date.parse(getChildText(element, timeTagName));
+    const timeMs = Date.parse(getChildValue(element, timeTagName));
     return {
       lat,
       lon,
       elevationM: parseBoundedNumber(
-        getChildText(element, elevationTagName),
+        getChildValue(element, elevationTagName),
         MAX_ABSOLUTE_ELEVATION_M,
       ),
       timeMs: Number.isNaN(timeMs) ? null : timeMs,

@@ -9,16 +9,13 @@ const SENTINEL = `<!--</script></style>--><${SENTINEL_TAG_NAME}/>`;
 
 /**
  * Parses a complete XML document into a node whose children are the top-level nodes.
- * Only character references and the five predefined entities are decoded.
+ * Text stays undecoded, because decoding every number adds a third to the time.
  */
 export function parseXml(bytes: Uint8Array): TNode {
   const text = new TextDecoder(
     getEncoding(bytes, {defaultEncoding: 'utf-8'}),
   ).decode(bytes);
-  const children = parse(text + SENTINEL, {
-    selfClosingTags: [],
-    decodeEntities: true,
-  });
+  const children = parse(text + SENTINEL, {selfClosingTags: []});
   const lastNode = children.pop();
   if (typeof lastNode !== 'object' || lastNode.tagName !== SENTINEL_TAG_NAME) {
     throw new SyntaxError('The XML document has unbalanced tags');
@@ -33,12 +30,24 @@ export function findChildren(parent: TNode, tagName: string): TNode[] {
   );
 }
 
-/** The text of the first child named `tagName`; empty if there is none. */
+function findChild(parent: TNode, tagName: string): TNode | undefined {
+  return parent.children.find(
+    (child): child is TNode =>
+      typeof child !== 'string' && child.tagName === tagName,
+  );
+}
+
+/** The undecoded value of the first child named `tagName`, for numbers and dates; empty if there is none. */
+export function getChildValue(parent: TNode, tagName: string): string {
+  const value = findChild(parent, tagName)?.children[0];
+  return typeof value === 'string' ? value : '';
+}
+
+/** The text of the first child named `tagName`. Only character references and the five predefined entities are decoded. */
 export function getChildText(parent: TNode, tagName: string): string {
-  for (const child of parent.children) {
-    if (typeof child !== 'string' && child.tagName === tagName) {
-      return child.children.filter(node => typeof node === 'string').join(' ');
-    }
-  }
-  return '';
+  const text = (findChild(parent, tagName)?.children ?? [])
+    .filter(node => typeof node === 'string')
+    .join(' ');
+  // A CDATA section can hold `<`, which must not start a tag.
+  return parse(text.replace(/</g, '&lt;'), {decodeEntities: true}).join('');
 }

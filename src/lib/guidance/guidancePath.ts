@@ -14,6 +14,8 @@ import {getSpacedIndices} from './getSpacedIndices';
 /** Bounds the number of segments in a search window, whatever the route's sampling rate. */
 const VERTEX_SPACING_M = 4;
 const MAX_CLOSED_PATH_GAP_M = 100;
+const CLUSTER_RADIUS_M = 60;
+const MAX_CLUSTER_LENGTH_M = 600;
 
 /** A route prepared for matching. All its distances are measured along `positions`. */
 export interface GuidancePath {
@@ -98,4 +100,22 @@ export function getSegmentIndexAt(
     Math.max(0, sortedLastIndex(path.distancesM, distanceM) - 1),
     path.positions.length - 2,
   );
+}
+
+/**
+ * The distance along the path at which it first leaves the surroundings of the point at `distanceM`.
+ * Where a recording's author milled about, this lies hundreds of metres ahead, which nobody retraces.
+ */
+export function getClusterEndM(path: GuidancePath, distanceM: number): number {
+  const firstVertex = getSegmentIndexAt(path, distanceM);
+  const center = path.positions[firstVertex];
+  let vertex = firstVertex;
+  while (
+    vertex + 1 < path.positions.length &&
+    path.distancesM[vertex + 1] - distanceM <= MAX_CLUSTER_LENGTH_M &&
+    getDistanceM(center, path.positions[vertex + 1]) <= CLUSTER_RADIUS_M
+  ) {
+    vertex++;
+  }
+  return path.distancesM[vertex];
 }

@@ -28,12 +28,26 @@ export type Motion = z.infer<typeof motionSchema>;
 
 const progressSchema = z.object({
   distanceAlongM: z.number(),
+  /** The maximum of `distanceAlongM` since the last jump. */
+  furthestDistanceAlongM: z.number(),
   /** Distance travelled since the last fix that matched the path. */
   unmatchedDistanceM: z.number(),
   /** Distance travelled along another part of the path, which a jump to it requires. */
   shortcutDistanceM: z.number(),
 });
 export type Progress = z.infer<typeof progressSchema>;
+
+export function createProgress(
+  distanceAlongM: number,
+  furthestDistanceAlongM: number = distanceAlongM,
+): Progress {
+  return {
+    distanceAlongM,
+    furthestDistanceAlongM,
+    unmatchedDistanceM: 0,
+    shortcutDistanceM: 0,
+  };
+}
 
 export const guidanceStateSchema = z.object({
   /** `approaching` lasts until the user first reaches the route. */
@@ -54,7 +68,7 @@ export type GuidanceStatus = GuidanceState['status'];
 export const INITIAL_GUIDANCE_STATE: GuidanceState = {
   status: 'approaching',
   motion: null,
-  progress: {distanceAlongM: 0, unmatchedDistanceM: 0, shortcutDistanceM: 0},
+  progress: createProgress(0),
   targetDistanceAlongM: 0,
   deviationStartMs: null,
   lastAnnouncement: null,

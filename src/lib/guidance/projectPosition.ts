@@ -1,13 +1,11 @@
 import sortedIndex from 'lodash/sortedIndex';
 import {wrapAngleDeg} from '../../../common/geometry/bearing';
 import {
-  EARTH_RADIUS_M,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../common/geometry/distance';
 import type {Position} from '../../../common/schemas/position';
 import {getSegmentIndexAt, type GuidancePath} from './guidancePath';
-
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** The point of one segment that is nearest to a position. */
 export interface Projection {
@@ -50,7 +48,7 @@ function projectOntoSegment(
   };
 }
 
-/** Projects onto every segment that overlaps [`startM`, `endM`]. The result is never empty. */
+/** Projects onto every segment that overlaps [`startM`, `endM`]. The result is empty only if `endM` < `startM`. */
 export function projectOntoRange(
   path: GuidancePath,
   position: Position,

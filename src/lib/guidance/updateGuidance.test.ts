@@ -227,6 +227,30 @@ describe('leaving the planned order', () => {
   });
 });
 
+describe('a recording whose author milled about', () => {
+  const createCluster = eastM =>
+    repeat(6, [
+      [eastM, 20],
+      [eastM - 15, 0],
+      [eastM, -20],
+      [eastM, 0],
+    ]).flat();
+  const fixes = simulateFixes(createPositions([0, 0], [1000, 0]));
+
+  test.each([
+    ['midway', 500],
+    ['at the finish', 1000],
+  ])('%s need not be retraced', (_, eastM) => {
+    const path = createPath(
+      createPositions([0, 0], [eastM, 0], ...createCluster(eastM), [1000, 0]),
+    );
+    expect(replayFixes(path, fixes).statusAlertTypes).toEqual([
+      'routeReached',
+      'arrived',
+    ]);
+  });
+});
+
 describe('maneuver announcements', () => {
   const getManeuverAlerts = (positions, fixes) =>
     replayFixes(createPath(positions), fixes).alerts.filter(

@@ -1,11 +1,13 @@
+import {getDistanceM} from '../../../common/geometry/distance';
 import type {LocationFix} from '../../services/location';
 import {SECOND_MS} from '../time/durations';
 import {getDueAnnouncement} from './announceManeuver';
 import {getReturnLeg} from './getReturnLeg';
-import type {GuidancePath} from './guidancePath';
+import {getClusterEndM, type GuidancePath} from './guidancePath';
 import {
   ARRIVAL_DISTANCE_M,
   BACK_ON_ROUTE_DISTANCE_M,
+  createProgress,
   MAX_FIX_ACCURACY_M,
   OFF_ROUTE_DISTANCE_M,
   OFF_ROUTE_DURATION_S,
@@ -45,7 +47,7 @@ function approachRoute(
     state: {
       ...state,
       status: 'onRoute',
-      progress: {...state.progress, distanceAlongM: projection.distanceAlongM},
+      progress: createProgress(projection.distanceAlongM),
     },
     alerts: [{type: 'routeReached'}],
   };
@@ -103,6 +105,24 @@ function getArrivalDistanceM(path: GuidancePath): number {
   return Math.min(ARRIVAL_DISTANCE_M, path.lengthM / 4);
 }
 
+function hasArrived(
+  path: GuidancePath,
+  distanceAlongM: number,
+  fix: LocationFix,
+): boolean {
+  const arrivalDistanceM = getArrivalDistanceM(path);
+  if (path.lengthM - distanceAlongM <= arrivalDistanceM) {
+    return true;
+  }
+  // A recording often ends with its author milling about the finish.
+  return (
+    distanceAlongM > path.lengthM / 2 &&
+    getDistanceM(fix, path.positions[path.positions.length - 1]) <=
+      arrivalDistanceM &&
+    getClusterEndM(path, distanceAlongM) === path.lengthM
+  );
+}
+
 /** The guidance state machine: the state after `fix`, and the alerts that it raises. */
 export function updateGuidance(
   path: GuidancePath,
@@ -124,10 +144,7 @@ export function updateGuidance(
   if (state.status !== 'onRoute' || state.deviationStartMs !== null) {
     return {state, alerts};
   }
-  if (
-    path.lengthM - state.progress.distanceAlongM <=
-    getArrivalDistanceM(path)
-  ) {
+  if (hasArrived(path, state.progress.distanceAlongM, fix)) {
     return {
       state: {...state, status: 'arrived'},
       alerts: [...alerts, {type: 'arrived'}],

@@ -1,15 +1,15 @@
 import minBy from 'lodash/minBy';
 import {wrapAngleDeg} from '../../../common/geometry/bearing';
 import type {Position} from '../../../common/schemas/position';
-import type {GuidancePath} from './guidancePath';
-import type {Progress} from './guidanceState';
+import {getClusterEndM, type GuidancePath} from './guidancePath';
+import {createProgress, type Progress} from './guidanceState';
 import {
   findFirstProjection,
   projectOntoRange,
   type Projection,
 } from './projectPosition';
 
-/** The search window extends this far on both sides of the current progress. */
+/** The search window extends at least this far on both sides of the current progress. */
 const WINDOW_MARGIN_M = 50;
 const MAX_WINDOW_AHEAD_M = 400;
 /** The path between two points can be this many times longer than the user's way between them. */
@@ -20,9 +20,10 @@ const COST_PER_METER_ALONG = 0.2;
 const OPPOSITE_COURSE_COST_M = 20;
 
 const MAX_ALIGNED_ANGLE_DEG = 110;
-/** A jump along the path needs the user to follow the new part for this share of the jump, up to the maximum. */
-const SHORTCUT_CONFIRMATION_RATIO = 0.25;
-const MAX_SHORTCUT_CONFIRMATION_M = 80;
+/** After moving backwards this far, the user has turned around. */
+const REVERSAL_DISTANCE_M = 40;
+/** The user must follow a part of the path that is out of reach for this distance before progress jumps to it. */
+const SHORTCUT_CONFIRMATION_M = 80;
 
 export interface Observation {
   position: Position;
@@ -39,6 +40,14 @@ export interface ProgressUpdate {
   targetDistanceAlongM: number;
 }
 
+function createMatchedUpdate(progress: Progress): ProgressUpdate {
+  return {
+    progress,
+    isMatched: true,
+    targetDistanceAlongM: progress.distanceAlongM,
+  };
+}
+
 function getCourseErrorDeg(
   {bearingDeg}: Projection,
   courseDeg: number | null,
@@ -48,15 +57,58 @@ function getCourseErrorDeg(
     : Math.abs(wrapAngleDeg(bearingDeg - courseDeg));
 }
 
-function createMatchedUpdate(
-  {distanceAlongM}: Projection,
-  shortcutDistanceM = 0,
-): ProgressUpdate {
-  return {
-    progress: {distanceAlongM, unmatchedDistanceM: 0, shortcutDistanceM},
-    isMatched: true,
-    targetDistanceAlongM: distanceAlongM,
-  };
+function findCheapestMatch(
+  projections: Projection[],
+  progress: Progress,
+  {courseDeg, radiusM}: Observation,
+): Projection | undefined {
+  return minBy(
+    projections.filter(projection => projection.deviationM <= radiusM),
+    projection =>
+      projection.deviationM +
+      COST_PER_METER_ALONG *
+        Math.abs(projection.distanceAlongM - progress.distanceAlongM) +
+      (OPPOSITE_COURSE_COST_M * getCourseErrorDeg(projection, courseDeg)) / 180,
+  );
+}
+
+/** Searches the whole path for a part that runs in the user's direction, first from `startM` onward. */
+function findAlignedMatch(
+  path: GuidancePath,
+  startM: number,
+  {position, courseDeg, radiusM}: Observation,
+): Projection | null {
+  return findFirstProjection(
+    path,
+    position,
+    {startM, radiusM},
+    projection =>
+      getCourseErrorDeg(projection, courseDeg) <= MAX_ALIGNED_ANGLE_DEG,
+  );
+}
+
+/** Moves to `match`, unless the user has turned around and the path has a leg that runs their way. */
+function advanceProgress(
+  path: GuidancePath,
+  {furthestDistanceAlongM}: Progress,
+  match: Projection,
+  observation: Observation,
+): Progress {
+  const hasReversed =
+    furthestDistanceAlongM - match.distanceAlongM > REVERSAL_DISTANCE_M &&
+    getCourseErrorDeg(match, observation.courseDeg) > MAX_ALIGNED_ANGLE_DEG;
+  const oppositeLeg = hasReversed
+    ? findAlignedMatch(path, furthestDistanceAlongM, observation)
+    : null;
+  // An aligned point nearby is a bend in the same leg.
+  return oppositeLeg &&
+    Math.abs(oppositeLeg.distanceAlongM - match.distanceAlongM) >
+      WINDOW_MARGIN_M
+    ? createProgress(oppositeLeg.distanceAlongM)
+    : createProgress(
+        match.distanceAlongM,
+        Math.max(furthestDistanceAlongM, match.distanceAlongM),
+      );
 }
 
 /**
@@ -66,60 +118,47 @@ function createMatchedUpdate(
 export function updateProgress(
   path: GuidancePath,
   progress: Progress,
-  {position, courseDeg, stepM, radiusM}: Observation,
+  observation: Observation,
 ): ProgressUpdate {
-  const getJumpM = (projection: Projection): number =>
-    Math.abs(projection.distanceAlongM - progress.distanceAlongM);
-  const isAligned = (projection: Projection): boolean =>
-    getCourseErrorDeg(projection, courseDeg) <= MAX_ALIGNED_ANGLE_DEG;
-  const getCostM = (projection: Projection): number =>
-    projection.deviationM +
-    COST_PER_METER_ALONG * getJumpM(projection) +
-    (OPPOSITE_COURSE_COST_M * getCourseErrorDeg(projection, courseDeg)) / 180;
-
+  const {position, stepM} = observation;
   const unmatchedDistanceM = progress.unmatchedDistanceM + stepM;
   const reachM = WINDOW_MARGIN_M + MAX_DETOUR_RATIO * unmatchedDistanceM;
   const startM = progress.distanceAlongM - WINDOW_MARGIN_M;
-  const projections = projectOntoRange(
-    path,
-    position,
-    startM,
-    progress.distanceAlongM + Math.min(reachM, MAX_WINDOW_AHEAD_M),
-  );
-  const match = minBy(
-    projections.filter(projection => projection.deviationM <= radiusM),
-    getCostM,
-  );
-  if (match && isAligned(match)) {
-    return createMatchedUpdate(match);
+  const endM = progress.distanceAlongM + Math.min(reachM, MAX_WINDOW_AHEAD_M);
+
+  const projections = projectOntoRange(path, position, startM, endM);
+  const match =
+    findCheapestMatch(projections, progress, observation) ??
+    findCheapestMatch(
+      projectOntoRange(
+        path,
+        position,
+        endM,
+        getClusterEndM(path, progress.distanceAlongM),
+      ),
+      progress,
+      observation,
+    );
+  if (match) {
+    return createMatchedUpdate(
+      advanceProgress(path, progress, match, observation),
+    );
   }
 
-  const shortcut = findFirstProjection(
-    path,
-    position,
-    {startM, radiusM},
-    isAligned,
+  const shortcut = findAlignedMatch(path, startM, observation);
+  const shortcutDistanceM = Math.max(
+    0,
+    progress.shortcutDistanceM + (shortcut ? stepM : -stepM),
   );
-  const shortcutDistanceM = shortcut ? progress.shortcutDistanceM + stepM : 0;
-  if (shortcut) {
-    const isReachable = !match && getJumpM(shortcut) <= reachM;
-    const confirmationM = Math.min(
-      MAX_SHORTCUT_CONFIRMATION_M,
-      SHORTCUT_CONFIRMATION_RATIO * getJumpM(shortcut),
-    );
-    if (isReachable || shortcutDistanceM > confirmationM) {
-      return createMatchedUpdate(shortcut);
-    }
-  }
-  if (match) {
-    return createMatchedUpdate(match, shortcutDistanceM);
+  if (
+    shortcut &&
+    (Math.abs(shortcut.distanceAlongM - progress.distanceAlongM) <= reachM ||
+      shortcutDistanceM > SHORTCUT_CONFIRMATION_M)
+  ) {
+    return createMatchedUpdate(createProgress(shortcut.distanceAlongM));
   }
   return {
-    progress: {
-      distanceAlongM: progress.distanceAlongM,
-      unmatchedDistanceM,
-      shortcutDistanceM,
-    },
+    progress: {...progress, unmatchedDistanceM, shortcutDistanceM},
     isMatched: false,
     targetDistanceAlongM: minBy(
       projections,

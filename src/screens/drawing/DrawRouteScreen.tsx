@@ -44,19 +44,20 @@ function DraftPanel({draft}: {draft: RouteDraft}): ReactElement {
   const failedSegment = draft.segments.find(
     segment => segment.type === 'failed',
   );
+  if (!draft.start) {
+    return (
+      <MapPanel>
+        <DrawingIntro />
+      </MapPanel>
+    );
+  }
   return (
     <MapPanel>
-      {draft.segments.length === 0 ? (
-        <DrawingIntro />
+      <DraftStats />
+      {failedSegment ? (
+        <SnapFailureNotice failure={failedSegment.failure} />
       ) : (
-        <>
-          <DraftStats />
-          {failedSegment ? (
-            <SnapFailureNotice failure={failedSegment.failure} />
-          ) : (
-            <DraftActions />
-          )}
-        </>
+        <DraftActions />
       )}
     </MapPanel>
   );

@@ -74,7 +74,7 @@ export function DraftActions(): ReactElement {
           variant="secondary"
           icon={IterationCw}
           label={t('actions.closeLoop')}
-          isDisabled={isDraftClosed(draft)}
+          isDisabled={draft.segments.length === 0 || isDraftClosed(draft)}
           onPress={() => draft.start && dispatch(addWaypoint(draft.start))}
         />
         <Button

@@ -17,7 +17,7 @@ const HINTS = [
   {key: 'move', icon: Move},
 ] as const;
 
-/** Shown until the first segment, after which the sport is fixed: it decides which paths a segment may use. */
+/** Shown until the first point, after which the sport is fixed: it decides which paths a segment may use. */
 export function DrawingIntro(): ReactElement {
   const {t} = useTranslation(['drawing', 'common']);
   const dispatch = useAppDispatch();

@@ -1,0 +1,79 @@
+import {readFileSync} from 'node:fs';
+import {createRoutePath} from '../../src/lib/gpx/createRoutePath';
+import {parseGpxParts} from '../../src/lib/gpx/readGpxParts';
+import {createGuidancePath} from '../../src/lib/guidance/guidancePath';
+import {addGpsError, createFix, replayFixes} from '../simulateFixes';
+import {getDataPath} from './dataDirectory';
+
+const expectations = Object.entries(
+  JSON.parse(readFileSync(getDataPath('gpx', 'expected.json'), 'utf8')),
+);
+const readParts = fileName =>
+  parseGpxParts(readFileSync(getDataPath('gpx', fileName)), fileName);
+
+test.each(expectations.filter(([, expected]) => expected.route_m !== null))(
+  '%s has the expected length',
+  (fileName, expected) => {
+    expect(
+      Math.abs(readParts(fileName)[0].distanceM - expected.route_m),
+    ).toBeLessThan(0.2);
+  },
+);
+
+test.each(expectations.filter(([, expected]) => expected.route_m === null))(
+  '%s is unreadable',
+  fileName => {
+    expect(() => readParts(fileName)).toThrow(
+      expect.objectContaining({code: 'unreadable'}),
+    );
+  },
+);
+
+const recordedFileNames = expectations
+  .filter(([, expected]) => expected.route_m > 1000 && expected.elapsed_s > 0)
+  .map(([fileName]) => fileName);
+
+describe.each(recordedFileNames)(
+  '%s replayed with 12 m of bias and 4 m of noise',
+  fileName => {
+    const [{points}] = readParts(fileName);
+    const path = createGuidancePath({...createRoutePath(points), sport: 'run'});
+    const fixes = points.map(point => createFix(point, point.timeMs));
+    const replays = Array.from({length: 10}, (_, seed) =>
+      replayFixes(path, addGpsError(fixes, {biasM: 12, noiseM: 4, seed})),
+    );
+
+    // The path keeps a subset of the recorded points, so each fix lies at or before the next kept vertex.
+    let vertex = 0;
+    const trueDistancesM = points.map(point => {
+      const distanceM = path.distancesM[vertex];
+      const {lat, lon} = path.positions[vertex];
+      if (
+        vertex < path.positions.length - 1 &&
+        Math.abs(point.lat - lat) < 6e-7 &&
+        Math.abs(point.lon - lon) < 6e-7
+      ) {
+        vertex++;
+      }
+      return distanceM;
+    });
+
+    test('arrives without a false alert', () => {
+      for (const {statusAlertTypes} of replays) {
+        expect(statusAlertTypes).toEqual(['routeReached', 'arrived']);
+      }
+    });
+
+    test('progress never runs 75 m ahead', () => {
+      const leadsM = replays.map(({states}) =>
+        Math.max(
+          ...states.map(
+            (state, index) =>
+              state.progress.distanceAlongM - trueDistancesM[index],
+          ),
+        ),
+      );
+      expect(Math.max(...leadsM)).toBeLessThan(75);
+    });
+  },
+);
