@@ -1,4 +1,4 @@
-import {useCallback, useEffect} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import type {Position} from '../../common/schemas/position';
 import {useServices} from '../services/ServicesContext';
@@ -24,6 +24,9 @@ export function useUserPosition(): UserPosition {
     refetchOnMountOrArgChange: MAX_POSITION_AGE_S,
   });
 
+  // Android reports `blocked` only as the result of a request.
+  const [isRequestBlocked, setIsRequestBlocked] = useState(false);
+
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
@@ -34,7 +37,7 @@ export function useUserPosition(): UserPosition {
   }, [refetch]);
 
   const requestPosition = useCallback(async () => {
-    await permissions.request('location');
+    setIsRequestBlocked((await permissions.request('location')) === 'blocked');
     const result = await refetch();
     return result.data?.position ?? null;
   }, [permissions, refetch]);
@@ -42,5 +45,9 @@ export function useUserPosition(): UserPosition {
   const position = data?.position ?? null;
   const status =
     isFetching && !position ? 'locating' : (data?.status ?? 'unavailable');
-  return {status, position, requestPosition};
+  return {
+    status: status === 'denied' && isRequestBlocked ? 'blocked' : status,
+    position,
+    requestPosition,
+  };
 }

@@ -14,6 +14,8 @@ export interface MapColors {
   casing: string;
   /** Translucent, so that repeated tracks add up. */
   heatmap: string;
+  /** The heatmap behind planned loops. */
+  faintHeatmap: string;
 }
 
 /** The base map is quiet, so that routes stand out. */
@@ -29,6 +31,7 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
     label: '#5D6470',
     casing: '#FFFFFF',
     heatmap: 'rgba(123, 77, 255, 0.24)',
+    faintHeatmap: 'rgba(123, 77, 255, 0.08)',
   },
   dark: {
     land: '#1B1E24',
@@ -41,6 +44,7 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
     label: '#A6ADB8',
     casing: '#0E1116',
     heatmap: 'rgba(180, 140, 255, 0.28)',
+    faintHeatmap: 'rgba(180, 140, 255, 0.09)',
   },
 };
 

@@ -7,10 +7,11 @@ import {IconPin} from './markers';
 
 /** More would hide the route that passes them. */
 const MAX_POI_MARKER_COUNT = 12;
+const ROUTE_POI_MARKER_SIZE = 19;
 
 export function createPoiMarker(
   {id, category, position}: PointOfInterest,
-  size: number = 22,
+  size: number = 24,
 ): MapMarker {
   const color = category === 'drinkingWater' ? DRINKING_WATER_COLOR : POI_COLOR;
   return {
@@ -25,5 +26,5 @@ export function createPoiMarkers(
 ): MapMarker[] {
   return uniqBy(pois, 'id')
     .slice(0, MAX_POI_MARKER_COUNT)
-    .map(poi => createPoiMarker(poi));
+    .map(poi => createPoiMarker(poi, ROUTE_POI_MARKER_SIZE));
 }

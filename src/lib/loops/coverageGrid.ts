@@ -1,7 +1,7 @@
 import type {Bounds} from '../../../common/geometry/bounds';
 import {getBoundsCenter} from '../../../common/geometry/boundsOperations';
 import {
-  EARTH_RADIUS_M,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../common/geometry/distance';
 import type {Position} from '../../../common/schemas/position';
@@ -12,6 +12,8 @@ export const COVERAGE_CELL_SIZE_M = 15;
 const MAX_CELL_COUNT = 8_000_000;
 /** Below 2, so that every point of a track has a marked cell among its neighbours. */
 const MARK_STEP_CELLS = 1.5;
+/** Resolves an overlap to a fraction of a percent at any length. */
+const MAX_OVERLAP_SAMPLE_COUNT = 400;
 
 /** A bitmap of the ground that tracks have covered within `bounds`. */
 export class CoverageGrid {
@@ -22,17 +24,17 @@ export class CoverageGrid {
   private readonly cells: Uint8Array;
 
   constructor(readonly bounds: Bounds) {
-    const latScale = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
     const lonScale =
-      latScale * Math.cos(getBoundsCenter(bounds).lat * RADIANS_PER_DEGREE);
+      METERS_PER_DEGREE *
+      Math.cos(getBoundsCenter(bounds).lat * RADIANS_PER_DEGREE);
     const widthM = (bounds.east - bounds.west) * lonScale;
-    const heightM = (bounds.north - bounds.south) * latScale;
+    const heightM = (bounds.north - bounds.south) * METERS_PER_DEGREE;
     const cellSizeM = Math.max(
       COVERAGE_CELL_SIZE_M,
       Math.sqrt((widthM * heightM) / MAX_CELL_COUNT),
     );
     this.columnsPerDegree = lonScale / cellSizeM;
-    this.rowsPerDegree = latScale / cellSizeM;
+    this.rowsPerDegree = METERS_PER_DEGREE / cellSizeM;
     this.columnCount = Math.ceil(widthM / cellSizeM);
     this.rowCount = Math.ceil(heightM / cellSizeM);
     this.cells = new Uint8Array(this.columnCount * this.rowCount);
@@ -77,30 +79,42 @@ export class CoverageGrid {
     }
   }
 
-  /** The share of the line's length that runs along marked ground. The line must lie inside the bounds. */
-  getOverlapRatio(positions: readonly Position[]): number {
-    let totalLength = 0;
-    let coveredLength = 0;
+  /** The share of a line of about `lengthM` that runs along marked ground. The line must lie inside the bounds. */
+  getOverlapRatio(positions: readonly Position[], lengthM: number): number {
+    const {columnsPerDegree, rowsPerDegree} = this;
+    const {west, south} = this.bounds;
+    const spacing = Math.max(
+      1,
+      (lengthM * rowsPerDegree) / METERS_PER_DEGREE / MAX_OVERLAP_SAMPLE_COUNT,
+    );
+    let sampleCount = 0;
+    let coveredCount = 0;
+    // The distance, in cells, from the start of the current segment to the next sample.
+    let offset = spacing / 2;
+    let toX = (positions[0].lon - west) * columnsPerDegree;
+    let toY = (positions[0].lat - south) * rowsPerDegree;
     for (let index = 1; index < positions.length; index++) {
-      const from = positions[index - 1];
-      const x = (from.lon - this.bounds.west) * this.columnsPerDegree;
-      const y = (from.lat - this.bounds.south) * this.rowsPerDegree;
-      const deltaX = (positions[index].lon - from.lon) * this.columnsPerDegree;
-      const deltaY = (positions[index].lat - from.lat) * this.rowsPerDegree;
-      const length = Math.hypot(deltaX, deltaY);
-      const sampleCount = Math.ceil(length / MARK_STEP_CELLS);
-      for (let sample = 0; sample < sampleCount; sample++) {
-        const fraction = (sample + 0.5) / sampleCount;
-        const sampleLength = length / sampleCount;
-        totalLength += sampleLength;
+      const x = toX;
+      const y = toY;
+      toX = (positions[index].lon - west) * columnsPerDegree;
+      toY = (positions[index].lat - south) * rowsPerDegree;
+      const deltaX = toX - x;
+      const deltaY = toY - y;
+      const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+      for (; offset < length; offset += spacing) {
+        sampleCount++;
         if (
-          this.isNearMarkedCell(x + deltaX * fraction, y + deltaY * fraction)
+          this.isNearMarkedCell(
+            x + (deltaX * offset) / length,
+            y + (deltaY * offset) / length,
+          )
         ) {
-          coveredLength += sampleLength;
+          coveredCount++;
         }
       }
+      offset -= length;
     }
-    return totalLength > 0 ? coveredLength / totalLength : 0;
+    return sampleCount > 0 ? coveredCount / sampleCount : 0;
   }
 
   private isNearMarkedCell(x: number, y: number): boolean {

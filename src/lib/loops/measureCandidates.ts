@@ -32,9 +32,11 @@ export function measureCandidates(
     return [];
   }
   const lines = candidates.map(({path}) => decodePolyline(path.polyline));
-  const grid = new CoverageGrid(
-    padBounds(getBounds(lines.flat()), GRID_PADDING_M),
-  );
+  const corners = lines.map(getBounds).flatMap(({west, south, east, north}) => [
+    {lat: south, lon: west},
+    {lat: north, lon: east},
+  ]);
+  const grid = new CoverageGrid(padBounds(getBounds(corners), GRID_PADDING_M));
   for (const track of tracks) {
     if (intersectsBounds(track.bounds, grid.bounds)) {
       grid.addTrack(track.positions);
@@ -43,6 +45,6 @@ export function measureCandidates(
   return candidates.map((candidate, index) => ({
     ...candidate,
     positions: lines[index],
-    overlapRatio: grid.getOverlapRatio(lines[index]),
+    overlapRatio: grid.getOverlapRatio(lines[index], candidate.path.distanceM),
   }));
 }

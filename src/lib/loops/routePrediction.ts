@@ -4,7 +4,8 @@ import {
 } from '../../../common/schemas/routing';
 import type {DailyMetrics} from '../../models/dailyMetrics';
 import type {WorkoutSummary} from '../../models/workout';
-import {MAX_SCORE, PRESCRIBED_DURATION_FACTOR} from '../scoring/constants';
+import {MAX_SCORE} from '../scoring/constants';
+import {getPrescribedDurationFactor} from '../scoring/recommendation';
 import {findMainSport, selectWorkoutWindow} from '../scoring/workoutWindow';
 import {
   getFlatDistanceM,
@@ -58,17 +59,11 @@ export function getEffortBudget(
   if (usualEffort === null || metrics.trainingCapacity === null) {
     return null;
   }
-  const base =
+  const factor =
     metrics.trainingRecommendation === 'rest'
-      ? 0
-      : PRESCRIBED_DURATION_FACTOR.base;
-  return (
-    usualEffort *
-    Math.min(
-      PRESCRIBED_DURATION_FACTOR.max,
-      base + metrics.trainingCapacity / MAX_SCORE,
-    )
-  );
+      ? metrics.trainingCapacity / MAX_SCORE
+      : getPrescribedDurationFactor(metrics.trainingCapacity);
+  return usualEffort * factor;
 }
 
 export function predictRoute(

@@ -76,6 +76,7 @@ export function MapScreen({
     heatmapPolylines: useHeatmapPolylines(
       layerOptions.isHeatmapVisible ? tracks : null,
       layerOptions.heatmapFilter,
+      isPlanning,
     ),
     waterMarkers: water.markers,
     plannerLayers: isPlanning ? plannerLayers : null,

@@ -14,8 +14,10 @@ const TRACK_WIDTH = 2.5;
 export function useHeatmapPolylines(
   tracks: PastTrack[] | null,
   filter: HeatmapFilter,
+  isFaint: boolean,
 ): MapPolyline[] {
-  const color = MAP_COLORS[useMapColorScheme()].heatmap;
+  const {heatmap, faintHeatmap} = MAP_COLORS[useMapColorScheme()];
+  const color = isFaint ? faintHeatmap : heatmap;
   const drawnTracks = useMemo(
     () => omitSaturatedTracks(filterTracks(tracks ?? [], filter)),
     [tracks, filter],

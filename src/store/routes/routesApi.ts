@@ -67,10 +67,14 @@ export const routesApi = baseApi.injectEndpoints({
           getGpxFileName(route.name),
           GPX_MIME_TYPE,
         );
-        for (const chunk of generateGpxChunks([createGpxTrack(route)])) {
-          await file.append(chunk);
+        try {
+          for (const chunk of generateGpxChunks([createGpxTrack(route)])) {
+            await file.append(chunk);
+          }
+          await file.share();
+        } finally {
+          await file.remove();
         }
-        await file.share();
         return null;
       }),
     }),

@@ -19,6 +19,7 @@ export function WaterNotice({
   }
   return (
     <View
+      aria-busy={status === 'loading'}
       className="min-h-9 max-w-full flex-row items-center gap-2 self-center rounded-card bg-card px-4"
       style={FLOATING_SHADOW}>
       <Droplet size={14} color={DRINKING_WATER_COLOR} />

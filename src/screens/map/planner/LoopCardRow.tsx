@@ -87,10 +87,6 @@ export function LoopCardRow({
   const {formatDistance, formatElevation} = useFormatter();
   const {durationS, effort, isWithinCapacity} = prediction;
   const {polyline, distanceM, elevationGainM} = card.path;
-  const details = [
-    describeCard(card, t),
-    effort !== null && t('cards.effort', {effort: Math.round(effort)}),
-  ];
   const measures = [
     durationS !== null && toText(formatMinutes(durationS / 60)),
     elevationGainM !== null &&
@@ -101,26 +97,31 @@ export function LoopCardRow({
       testID="loop-card"
       accessibilityHint={t('cards.hint')}
       onPress={onPress}
-      className="flex-row items-center gap-3 rounded-control border border-track py-2 pl-2 pr-3">
+      className="flex-row items-center gap-3 rounded-control border border-track py-1.5 pl-2 pr-3">
       <RouteThumbnail polyline={polyline} color={card.color} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-            <Text variant="heading">{title}</Text>
-            {isWithinCapacity !== null && (
-              <CapacityLabel isWithinCapacity={isWithinCapacity} />
-            )}
-          </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="heading">{title}</Text>
           <Text variant="heading">{toText(formatDistance(distanceM))}</Text>
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="caption" tone="muted" className="shrink">
-            {details.filter(Boolean).join(' · ')}
+            {describeCard(card, t)}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" className="shrink">
             {measures.filter(Boolean).join(' · ')}
           </Text>
         </View>
+        {effort !== null && (
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            {isWithinCapacity !== null && (
+              <CapacityLabel isWithinCapacity={isWithinCapacity} />
+            )}
+            <Text variant="caption" tone="muted">
+              {t('cards.effort', {effort: Math.round(effort)})}
+            </Text>
+          </View>
+        )}
         {sunsetPlan && <SunsetLine plan={sunsetPlan} />}
       </View>
     </Touchable>
