@@ -84,7 +84,6 @@ export function generateLoops(
   const nodes = removeDeadEnds(graph, component, new Set([startNode]));
   const search = createLoopSearch({
     graph,
-    sport,
     startNode,
     nodes,
     targetDistanceM,

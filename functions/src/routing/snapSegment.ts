@@ -77,7 +77,7 @@ export function snapSegment(
   tree.grow({
     root: fromNode,
     goal: toNode,
-    stopsAtGoal: true,
+
     nodes: entry.component,
     weighting: getWeighting(sport, 'direct'),
   });

@@ -1,3 +1,4 @@
+import {hasOneWays} from './edgeFlags';
 import {
   getArcTail,
   getForwardArc,
@@ -10,7 +11,7 @@ import {
 export type NodeSet = Uint8Array;
 
 /** The nodes that `root` can reach, or, `backward`, the nodes that can reach `root`. */
-export function findReachableNodes(
+function findReachableNodes(
   graph: RoadGraph,
   root: number,
   direction: 'forward' | 'backward',
@@ -42,6 +43,9 @@ export function findReachableNodes(
 /** The strongly connected component of `root`: the nodes that a loop from it can visit. */
 export function findComponent(graph: RoadGraph, root: number): NodeSet {
   const component = findReachableNodes(graph, root, 'forward');
+  if (!hasOneWays(graph.sport)) {
+    return component;
+  }
   const returningNodes = findReachableNodes(graph, root, 'backward');
   for (let node = 0; node < component.length; node++) {
     component[node] &= returningNodes[node];

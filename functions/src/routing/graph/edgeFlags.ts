@@ -56,6 +56,10 @@ export function isOffRoad(flags: number): boolean {
   return (flags & EdgeFlag.unpaved) !== 0 && !isStreet(flags);
 }
 
+export function hasOneWays(sport: RouteSport): boolean {
+  return sport === 'ride';
+}
+
 /** The flags that permit `sport` along an edge and against it. */
 export function getAccessFlags(sport: RouteSport): [number, number] {
   return sport === 'ride'

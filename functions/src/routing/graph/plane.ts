@@ -1,5 +1,5 @@
 import {
-  EARTH_RADIUS_M,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../../common/geometry/distance';
 import type {Position} from '../../../../common/schemas/position';
@@ -12,12 +12,11 @@ export interface PlanePoint {
 
 /** An equirectangular projection, accurate enough for proximity and shape near `origin`. */
 export class Projection {
-  private readonly metersPerLat = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
   private readonly metersPerLon: number;
 
   constructor(private readonly origin: Position) {
     this.metersPerLon =
-      this.metersPerLat * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+      METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   }
 
   getXM(lon: number): number {
@@ -25,7 +24,7 @@ export class Projection {
   }
 
   getYM(lat: number): number {
-    return (lat - this.origin.lat) * this.metersPerLat;
+    return (lat - this.origin.lat) * METERS_PER_DEGREE;
   }
 
   project({lat, lon}: Position): PlanePoint {

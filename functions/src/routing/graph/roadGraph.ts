@@ -1,6 +1,7 @@
+import type {RouteSport} from '../../../../common/schemas/routing';
 import type {EdgePoint} from './edgePoints';
 import type {GraphTile} from './graphLayer';
-import type {PlanePoint, Projection} from './plane';
+import {getNorm, type PlanePoint, type Projection} from './plane';
 
 export const NO_ARC = -1;
 export const NO_INDEX = -1;
@@ -20,6 +21,7 @@ export interface StitchedTile {
  * two arcs: `2e` runs along it and `2e + 1` against it.
  */
 export interface RoadGraph {
+  sport: RouteSport;
   projection: Projection;
   tiles: StitchedTile[];
   nodeCount: number;
@@ -60,6 +62,18 @@ export function getReverseArc(arc: number): number {
 
 export function getArcTail(graph: RoadGraph, arc: number): number {
   return graph.arcHeads[getReverseArc(arc)];
+}
+
+/** The straight distance between two nodes. */
+export function getNodeDistanceM(
+  {nodeXM, nodeYM}: RoadGraph,
+  first: number,
+  second: number,
+): number {
+  return getNorm(
+    nodeXM[second] - nodeXM[first],
+    nodeYM[second] - nodeYM[first],
+  );
 }
 
 export function isEdgeOpen(graph: RoadGraph, edge: number): boolean {

@@ -26,6 +26,7 @@ interface TileOffsets {
 }
 
 function allocateGraph(
+  sport: RouteSport,
   projection: Projection,
   nodeCount: number,
   edgeCount: number,
@@ -33,6 +34,7 @@ function allocateGraph(
   const nodeCapacity = nodeCount + MAX_SPLIT_COUNT;
   const edgeCapacity = edgeCount + MAX_SPLIT_COUNT;
   return {
+    sport,
     projection,
     tiles: [],
     nodeCount,
@@ -83,9 +85,8 @@ function addTile(
   tile: GraphTile,
   {firstNode, firstEdge}: TileOffsets,
   linkedOffsets: (TileOffsets | undefined)[],
-  sport: RouteSport,
 ): void {
-  const [forwardFlag, backwardFlag] = getAccessFlags(sport);
+  const [forwardFlag, backwardFlag] = getAccessFlags(graph.sport);
   const linkedFirstNodes = linkedOffsets.map(
     offsets => offsets?.firstNode ?? NO_INDEX,
   );
@@ -150,12 +151,12 @@ export function stitchTiles(
     nodeCount += tile.nodeCount;
     edgeCount += tile.edgeFlags.length;
   }
-  const graph = allocateGraph(projection, nodeCount, edgeCount);
+  const graph = allocateGraph(sport, projection, nodeCount, edgeCount);
   for (const [key, tile] of tilesByKey) {
     const linkedOffsets = tile.linkedTileKeys.map(linkedKey =>
       offsetsByKey.get(linkedKey),
     );
-    addTile(graph, tile, offsetsByKey.get(key)!, linkedOffsets, sport);
+    addTile(graph, tile, offsetsByKey.get(key)!, linkedOffsets);
   }
   return graph;
 }

@@ -6,13 +6,29 @@ import type {LoopProblem} from './loopSearch';
 /** No two candidates share more than this ratio of either one's length. */
 export const MAX_SHARED_RATIO = 0.68;
 
+function addToEachMember(
+  lengthsM: Float64Array,
+  memberMask: number,
+  lengthM: number,
+): void {
+  for (let mask = memberMask; mask !== 0; mask &= mask - 1) {
+    lengthsM[31 - Math.clz32(mask & -mask)] += lengthM;
+  }
+}
+
 /** A set of at most `MAX_CANDIDATE_COUNT` loops that admits only those which differ from its members. */
 export class DistinctLoops {
   readonly loops: Loop[] = [];
-  /** For each edge and each member, how often the member traverses the edge. */
-  private readonly membersByEdge = new Map<number, number[]>();
+  /** For each edge, one bit for each member that traverses it. */
+  private readonly traversalMasks: Int32Array;
+  /** For each edge, one bit for each member that traverses it again. */
+  private readonly repeatMasks: Int32Array;
+  private readonly sharedLengthsM = new Float64Array(MAX_CANDIDATE_COUNT);
 
-  constructor(private readonly problem: LoopProblem) {}
+  constructor(private readonly problem: LoopProblem) {
+    this.traversalMasks = new Int32Array(problem.graph.edgeCount);
+    this.repeatMasks = new Int32Array(problem.graph.edgeCount);
+  }
 
   /** Adds each of `loops` that is distinct, in order, until `maxAddedCount` have been added. */
   addLoops(
@@ -35,24 +51,31 @@ export class DistinctLoops {
   }
 
   private addLoop(loop: Loop): void {
-    const memberIndex = this.loops.push(loop) - 1;
-    for (const edge of loop.arcs.map(getEdge)) {
-      const members = this.membersByEdge.get(edge) ?? [];
-      members.push(memberIndex);
-      this.membersByEdge.set(edge, members);
+    const memberBit = 1 << (this.loops.push(loop) - 1);
+    for (const arc of loop.arcs) {
+      const edge = getEdge(arc);
+      this.repeatMasks[edge] |= this.traversalMasks[edge] & memberBit;
+      this.traversalMasks[edge] |= memberBit;
     }
   }
 
-  /** An edge that both loops repeat counts four times, which errs towards calling them alike. */
+  /** An edge counts as often as the loop that traverses it more does, which bounds the shared length of both. */
   private isDistinct(loop: Loop, maxSharedRatio: number): boolean {
     const {graph, connectorM} = this.problem;
-    const sharedLengthsM = new Float64Array(this.loops.length).fill(
-      2 * connectorM,
-    );
+    const sharedLengthsM = this.sharedLengthsM.fill(2 * connectorM);
     for (const arc of loop.arcs) {
       const edge = getEdge(arc);
-      for (const memberIndex of this.membersByEdge.get(edge) ?? []) {
-        sharedLengthsM[memberIndex] += graph.edgeLengthsM[edge];
+      addToEachMember(
+        sharedLengthsM,
+        this.traversalMasks[edge],
+        graph.edgeLengthsM[edge],
+      );
+      if (this.repeatMasks[edge] !== 0 && !loop.repeatedEdges.has(edge)) {
+        addToEachMember(
+          sharedLengthsM,
+          this.repeatMasks[edge],
+          graph.edgeLengthsM[edge],
+        );
       }
     }
     return this.loops.every(

@@ -8,9 +8,10 @@ import {
 import {getEdgeCost, getPathCost, getTurnCost} from '../search/arcCosts';
 import type {ShortestPathTree} from '../search/shortestPathTree';
 import type {Weighting} from '../search/weighting';
-import {getSweptAreaM2, sumSweptAreasM2} from './evaluateLoop';
-import {estimateScore, OVERLAP_WEIGHT} from './loopScore';
+
+import {estimateScore, getDistancePenalty, OVERLAP_WEIGHT} from './loopScore';
 import type {LoopSearch, TreeSums} from './loopSearch';
+import {getSweptAreaM2, sumSweptAreasM2} from './sweptArea';
 
 /** Neighbouring arcs close nearly the same loop, so only the best arc in each cell of a grid is kept. */
 const CELLS_PER_GAP_LENGTH = 10;
@@ -31,7 +32,8 @@ function accumulateSums(
     const parent = tree.getParent(node);
     const isShared =
       otherTree.isSettled[node] && otherTree.parentArcs[node] === arc;
-    sweptAreasM2[node] = sweptAreasM2[parent] + getSweptAreaM2(graph, arc);
+    sweptAreasM2[node] =
+      sweptAreasM2[parent] + getSweptAreaM2(graph, parent, node);
     sharedLengthsM[node] = isShared
       ? sharedLengthsM[parent] + graph.edgeLengthsM[getEdge(arc)]
       : 0;
@@ -64,6 +66,7 @@ export function findMeetingArcs(
   );
   const bestArcs = new Int32Array(GRID_SIDE ** 2).fill(NO_ARC);
   const bestScores = new Float32Array(GRID_SIDE ** 2).fill(Infinity);
+  let lowestScore = Infinity;
 
   for (const tail of forwardTree.settledNodes) {
     const arrivalArc = forwardTree.parentArcs[tail];
@@ -94,6 +97,10 @@ export function findMeetingArcs(
         forwardTree.lengthsM[tail] +
         graph.edgeLengthsM[edge] +
         backwardTree.lengthsM[head];
+      const errorRatio = Math.abs(distanceM / targetDistanceM - 1);
+      if (getDistancePenalty(errorRatio) > lowestScore) {
+        continue;
+      }
       const spurM =
         forwardSums.sharedLengthsM[tail] + backwardSums.sharedLengthsM[head];
       const turnCost =
@@ -110,17 +117,18 @@ export function findMeetingArcs(
       const areaM2 =
         fixedAreaM2 +
         forwardSums.sweptAreasM2[tail] +
-        getSweptAreaM2(graph, arc) -
+        getSweptAreaM2(graph, tail, head) -
         backwardSums.sweptAreasM2[head];
       const score = estimateScore(
         cost,
         distanceM,
-        Math.abs(distanceM / targetDistanceM - 1),
+        errorRatio,
         Math.abs(areaM2),
       );
       if (score < bestScores[cell]) {
         bestScores[cell] = score;
         bestArcs[cell] = arc;
+        lowestScore = Math.min(lowestScore, score);
       }
     }
   }

@@ -35,11 +35,10 @@ export function findOutAndBack(
   const options = {
     root: search.startNode,
     nodes: component,
-    weighting: getWeighting(search.sport, 'quiet'),
+    weighting: getWeighting(graph.sport, 'quiet'),
     edgePenalties,
-    maxLengthM: halfM,
   };
-  tree.grow(options);
+  tree.grow({...options, shouldExpand: (_, lengthM) => lengthM <= halfM});
 
   const nodes = [...tree.settledNodes.subarray(1)];
   const beyondNodes = nodes.filter(node => tree.lengthsM[node] > halfM);
@@ -64,7 +63,7 @@ export function findOutAndBack(
       getLocationAtDistance(getArcPoints(graph, getForwardArc(edge)), offsetM),
     );
     component[turningNode] = 1;
-    tree.grow({...options, maxLengthM: Infinity});
+    tree.grow({...options, goal: turningNode});
   }
   const outboundArcs = tree.getArcsTo(turningNode);
   return evaluateLoop(

@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import type {PointOfInterest} from '../../../../common/schemas/pois';
 import {MIN_LANDMARK_COUNT} from '../../../../common/schemas/routing';
-import {getNorm} from '../graph/plane';
+
 import {
   getArcsLengthM,
   getArcTail,
@@ -13,6 +13,7 @@ import {
 import type {PoiIndex} from '../path/poiIndex';
 import {getWeighting} from '../search/weighting';
 import type {OpenLoop} from './closeLoop';
+import {createWideTest} from './gapRegion';
 import type {LoopSearch} from './loopSearch';
 
 const SEED_COUNT = 8;
@@ -37,28 +38,24 @@ function findPassingArcs(
     MAX_SEED_RATIO * search.networkTargetM - getArcsLengthM(graph, prefix);
   penalties.setUsedArcs(prefix);
   const root = rootArc === NO_ARC ? startNode : graph.arcHeads[rootArc];
+  const canReturn = createWideTest(graph, {maxLengthM}, startNode);
   tree.grow({
     root,
     rootArc,
     nodes,
-    goal: startNode,
-    maxLengthM,
-    weighting: getWeighting(search.sport, 'quiet'),
+    shouldExpand: canReturn,
+    weighting: getWeighting(graph.sport, 'quiet'),
     edgePenalties: penalties.costs,
   });
   search.workCount += tree.settledNodes.length;
 
   function isInReach(arc: number): boolean {
     const tail = getArcTail(graph, arc);
-    const returnM = getNorm(
-      graph.nodeXM[tail] - graph.nodeXM[startNode],
-      graph.nodeYM[tail] - graph.nodeYM[startNode],
-    );
     return (
       graph.isArcOpen[arc] === 1 &&
       tree.isSettled[tail] === 1 &&
       tree.parentArcs[tail] !== getReverseArc(arc) &&
-      tree.lengthsM[tail] + returnM <= maxLengthM
+      canReturn(tail, tree.lengthsM[tail])
     );
   }
   const getCost = (arc: number): number => tree.costs[getArcTail(graph, arc)];

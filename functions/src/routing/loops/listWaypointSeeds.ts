@@ -1,76 +1,92 @@
-import sortBy from 'lodash/sortBy';
-import {getNorm} from '../graph/plane';
-import {getWeighting, type Preference} from '../search/weighting';
+import {hasOneWays} from '../graph/edgeFlags';
+import {getArcsLengthM, reverseArcs} from '../graph/roadGraph';
 import type {OpenLoop} from './closeLoop';
+import {
+  findWaypointPaths,
+  SECTOR_COUNT,
+  type LegOptions,
+} from './findWaypointPaths';
 import type {LoopSearch} from './loopSearch';
 
-const SECTOR_COUNT = 12;
-/** Steps through all sectors, with consecutive ones far apart, so that any prefix of the seeds is spread out. */
-const SECTOR_STRIDE = 5;
-/** Network distances of waypoints, as ratios of the target, in order of use. The later bands serve sparse networks. */
-const DISTANCE_BANDS = [
-  {min: 0.28, max: 0.35},
-  {min: 0.21, max: 0.28},
-  {min: 0.35, max: 0.45},
-  {min: 0.12, max: 0.21},
-  {min: 0, max: 0.12},
-];
-const MAX_DISTANCE_RATIO = Math.max(...DISTANCE_BANDS.map(band => band.max));
+/** Consecutive sectors are far apart in this order, so that any prefix of the seeds is spread out. */
+const SECTOR_ORDER = Array.from(
+  {length: SECTOR_COUNT},
+  (_, index) => (index * 5) % SECTOR_COUNT,
+);
+/** The legs of a two-leg seed leave the start together for at most this ratio of the target. */
+const MAX_STEM_RATIO = 0.03;
+/** The lengths of one-leg seeds, as ratios of the target, in order of use. */
+const ONE_LEG_RATIOS = [0.33, 0.2, 0.43, 0.1];
 
-interface Waypoint {
-  slot: number;
-  prefix: number[];
+/** Seeds that fix the way out and the way back, in the first of `sectorGaps` that keeps the two apart. */
+function listTwoLegSeeds(
+  search: LoopSearch,
+  legOptions: LegOptions,
+  sectorGaps: readonly number[],
+): OpenLoop[] {
+  const outboundPaths = findWaypointPaths(search, legOptions);
+  const inboundPaths = hasOneWays(search.graph.sport)
+    ? findWaypointPaths(search, {...legOptions, isInbound: true})
+    : outboundPaths;
+  return SECTOR_ORDER.flatMap(sector => {
+    const prefix = outboundPaths[sector];
+    const hasShortStem = (path: number[]): boolean =>
+      getArcsLengthM(
+        search.graph,
+        prefix.filter((arc, index) => arc === path[index]),
+      ) <=
+      MAX_STEM_RATIO * search.networkTargetM;
+    const inbound = sectorGaps
+      .map(gap => inboundPaths[(sector + gap) % SECTOR_COUNT])
+      .find(path => path.length > 0 && hasShortStem(path));
+    return prefix.length > 0 && inbound
+      ? {
+          prefix,
+          suffix: reverseArcs(inbound),
+          preference: legOptions.preference,
+          isNarrow: true,
+        }
+      : [];
+  });
 }
 
-/** For each band and sector, the path from the start that is cheapest for the straight distance that it covers. */
-function listWaypoints(search: LoopSearch, preference: Preference): Waypoint[] {
-  const {graph, startNode, nodes, networkTargetM, forwardTree: tree} = search;
-  tree.grow({
-    root: startNode,
-    nodes,
-    weighting: getWeighting(search.sport, preference),
-    maxLengthM: MAX_DISTANCE_RATIO * networkTargetM,
-  });
-  search.workCount += tree.settledNodes.length;
+/** Seeds in every direction, on quiet ground and on the sport's special ground. Their short gaps are cheap to close. */
+export function listInitialSeeds(search: LoopSearch): OpenLoop[] {
+  const groundPreference =
+    search.graph.sport === 'ride' ? 'cycleway' : 'offRoad';
+  return [
+    ...listTwoLegSeeds(
+      search,
+      {preference: 'quiet', distanceRatio: 0.28, sectorOffset: 0},
+      [2, 3, 4, 1],
+    ),
+    ...listTwoLegSeeds(
+      search,
+      {preference: groundPreference, distanceRatio: 0.24, sectorOffset: 0.5},
+      [3, 4, 2, 1],
+    ),
+  ];
+}
 
-  const bestBySlot = new Map<number, {node: number; costPerM: number}>();
-  for (const node of tree.settledNodes.subarray(1)) {
-    const distanceRatio = tree.lengthsM[node] / networkTargetM;
-    const bandIndex = DISTANCE_BANDS.findIndex(
-      ({min, max}) => distanceRatio >= min && distanceRatio < max,
-    );
-    const xM = graph.nodeXM[node] - graph.nodeXM[startNode];
-    const yM = graph.nodeYM[node] - graph.nodeYM[startNode];
-    const sector = Math.floor(
-      (Math.atan2(yM, xM) / (2 * Math.PI) + 1) * SECTOR_COUNT,
-    );
-    const slot =
-      bandIndex * SECTOR_COUNT + ((sector * SECTOR_STRIDE) % SECTOR_COUNT);
-    const costPerM = tree.costs[node] / getNorm(xM, yM);
-    if (
-      bandIndex >= 0 &&
-      costPerM < (bestBySlot.get(slot)?.costPerM ?? Infinity)
-    ) {
-      bestBySlot.set(slot, {node, costPerM});
+/** More seeds, for as long as the candidates fall short. Those with one leg cost more, and succeed in sparse networks. */
+export function* listFurtherSeeds(
+  search: LoopSearch,
+): Generator<OpenLoop, void> {
+  yield* listTwoLegSeeds(
+    search,
+    {preference: 'quiet', distanceRatio: 0.33, sectorOffset: 0.75},
+    [1, 2],
+  );
+  for (const distanceRatio of ONE_LEG_RATIOS) {
+    const paths = findWaypointPaths(search, {
+      preference: 'quiet',
+      distanceRatio,
+      sectorOffset: 0,
+    });
+    for (const sector of SECTOR_ORDER.filter(
+      index => paths[index].length > 0,
+    )) {
+      yield {prefix: paths[sector], suffix: [], preference: 'quiet'};
     }
   }
-  return [...bestBySlot].map(([slot, {node}]) => ({
-    slot,
-    prefix: tree.getArcsTo(node),
-  }));
-}
-
-/** Outbound paths in every direction, most promising first. One in three favours the sport's special ground. */
-export function listWaypointSeeds(search: LoopSearch): OpenLoop[] {
-  const groundPreference = search.sport === 'ride' ? 'cycleway' : 'offRoad';
-  const quietSeeds = listWaypoints(search, 'quiet').map(waypoint => ({
-    ...waypoint,
-    preference: 'quiet' as const,
-  }));
-  const groundSeeds = listWaypoints(search, groundPreference)
-    .filter(({slot}) => (slot + Math.floor(slot / SECTOR_COUNT)) % 2 === 0)
-    .map(waypoint => ({...waypoint, preference: groundPreference}) as const);
-  return sortBy([...quietSeeds, ...groundSeeds], 'slot').map(
-    ({prefix, preference}) => ({prefix, suffix: [], preference}),
-  );
 }

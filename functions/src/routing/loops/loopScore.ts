@@ -51,7 +51,7 @@ export function isExactCircuit(measures: LoopMeasures): boolean {
   );
 }
 
-function getDistancePenalty(errorRatio: number): number {
+export function getDistancePenalty(errorRatio: number): number {
   const excessRatio = errorRatio - MAX_DISTANCE_ERROR_RATIO;
   return (
     DISTANCE_ERROR_WEIGHT * errorRatio +

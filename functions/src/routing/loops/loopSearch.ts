@@ -1,4 +1,3 @@
-import type {RouteSport} from '../../../../common/schemas/routing';
 import type {NodeSet} from '../graph/components';
 import type {RoadGraph} from '../graph/roadGraph';
 import {ShortestPathTree} from '../search/shortestPathTree';
@@ -7,7 +6,7 @@ import {OverlapMeter} from './overlapMeter';
 
 export interface LoopProblem {
   graph: RoadGraph;
-  sport: RouteSport;
+
   startNode: number;
   /** The nodes that a loop may visit. */
   nodes: NodeSet;
@@ -33,6 +32,8 @@ export interface LoopSearch extends LoopProblem {
   backwardSums: TreeSums;
   penalties: EdgePenalties;
   overlapMeter: OverlapMeter;
+  /** All zero between uses. */
+  isEdgeVisited: Uint8Array;
   /** Hashes of the loops that have been evaluated. */
   knownLoopHashes: Set<number>;
   /** In settled nodes, or their equivalent. Limits count work, not time, so that results are reproducible. */
@@ -57,6 +58,7 @@ export function createLoopSearch(problem: LoopProblem): LoopSearch {
     backwardSums: allocateTreeSums(graph),
     penalties: new EdgePenalties(graph),
     overlapMeter: new OverlapMeter(graph, 2 * targetDistanceM),
+    isEdgeVisited: new Uint8Array(graph.edgeFlags.length),
     knownLoopHashes: new Set(),
     workCount: 0,
   };

@@ -103,13 +103,11 @@ export class OverlapMeter {
       nextSamples[earlier] = firstSamplesByCell[earlierCell];
       firstSamplesByCell[earlierCell] = earlier;
 
+      const xM = samplesXM[sample];
+      const yM = samplesYM[sample];
       // The circle around a sample touches at most two columns and two rows.
-      const firstColumn = Math.floor(
-        (samplesXM[sample] - SAMPLE_RADIUS_M) / CELL_SIZE_M,
-      );
-      const firstRow = Math.floor(
-        (samplesYM[sample] - SAMPLE_RADIUS_M) / CELL_SIZE_M,
-      );
+      const firstColumn = Math.floor((xM - SAMPLE_RADIUS_M) / CELL_SIZE_M);
+      const firstRow = Math.floor((yM - SAMPLE_RADIUS_M) / CELL_SIZE_M);
       for (let corner = 0; corner < 4; corner++) {
         const cell = getCellIndex(
           firstColumn + (corner & 1),
@@ -124,10 +122,8 @@ export class OverlapMeter {
             loopSampleCount - (sample - other) >= minSampleGap;
           if (
             isApartAroundStart &&
-            getNorm(
-              samplesXM[sample] - samplesXM[other],
-              samplesYM[sample] - samplesYM[other],
-            ) <= SAMPLE_RADIUS_M
+            getNorm(xM - samplesXM[other], yM - samplesYM[other]) <=
+              SAMPLE_RADIUS_M
           ) {
             isOverlapping[sample] = 1;
             isOverlapping[other] = 1;

@@ -70,7 +70,9 @@ function searchFromSeeds(
     loops = sortBy(
       [
         ...loops,
-        ...closeLoops(search, openLoops, workLimit).filter(requirement),
+        ...closeLoops(search, openLoops.values(), workLimit).filter(
+          requirement,
+        ),
       ],
       'score',
     );

@@ -13,13 +13,10 @@ const MIN_GROUND_RATIO = 0.32;
 
 export type LoopPredicate = (loop: Loop) => boolean;
 
-function followsSpecialGround(
-  {graph, sport}: LoopProblem,
-  loop: Loop,
-): boolean {
+function followsSpecialGround({graph}: LoopProblem, loop: Loop): boolean {
   const {offRoadM, cyclewayM} = getGroundLengthsM(graph, loop.arcs);
   return (
-    (sport === 'ride' ? cyclewayM : offRoadM) >=
+    (graph.sport === 'ride' ? cyclewayM : offRoadM) >=
     MIN_GROUND_RATIO * loop.distanceM
   );
 }

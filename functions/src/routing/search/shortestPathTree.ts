@@ -1,9 +1,9 @@
 import FlatQueue from 'flatqueue';
 import type {NodeSet} from '../graph/components';
-import {getNorm} from '../graph/plane';
 import {
   getArcTail,
   getEdge,
+  getNodeDistanceM,
   getReverseArc,
   NO_ARC,
   NO_INDEX,
@@ -11,6 +11,9 @@ import {
 } from '../graph/roadGraph';
 import {getEdgeCost, getTurnCost} from './arcCosts';
 import type {Weighting} from './weighting';
+
+/** Whether a tree continues from a node that it has reached by a path of `lengthM`. */
+export type ExpansionTest = (node: number, lengthM: number) => boolean;
 
 export interface TreeOptions {
   root: number;
@@ -22,11 +25,9 @@ export interface TreeOptions {
   /** The only nodes that the tree may enter. */
   nodes: NodeSet;
   edgePenalties?: Float32Array;
-  /** A branch ends where its length exceeds this, counting the straight line that remains to `goal`. */
-  maxLengthM?: number;
+  shouldExpand?: ExpansionTest;
+  /** Searches towards this node (A*) and stops there. */
   goal?: number;
-  /** Searches towards `goal` (A*) and stops there. */
-  stopsAtGoal?: boolean;
 }
 
 /**
@@ -42,7 +43,7 @@ export class ShortestPathTree {
   settledNodes: Int32Array;
   root = NO_INDEX;
   private readonly settledBuffer: Int32Array;
-  private readonly queue = new FlatQueue<number>();
+  private readonly queue: FlatQueue<number>;
 
   constructor(private readonly graph: RoadGraph) {
     const nodeCapacity = graph.firstArcs.length;
@@ -52,6 +53,8 @@ export class ShortestPathTree {
     this.isSettled = new Uint8Array(nodeCapacity);
     this.settledBuffer = new Int32Array(nodeCapacity);
     this.settledNodes = this.settledBuffer.subarray(0, 0);
+    // Each arc enters the queue at most once.
+    this.queue = new FlatQueue(graph.arcHeads.length, Float32Array, Int32Array);
   }
 
   grow({
@@ -61,9 +64,8 @@ export class ShortestPathTree {
     weighting,
     nodes,
     edgePenalties,
-    maxLengthM = Infinity,
+    shouldExpand,
     goal = NO_INDEX,
-    stopsAtGoal = false,
   }: TreeOptions): void {
     const {
       graph,
@@ -85,10 +87,10 @@ export class ShortestPathTree {
       }
       isSettled[node] = 1;
       settledBuffer[settledCount++] = node;
-      if (stopsAtGoal && node === goal) {
+      if (node === goal) {
         break;
       }
-      if (lengthsM[node] + this.getStraightDistanceM(node, goal) > maxLengthM) {
+      if (shouldExpand && !shouldExpand(node, lengthsM[node])) {
         continue;
       }
       const parentArc = parentArcs[node];
@@ -114,7 +116,9 @@ export class ShortestPathTree {
           parentArcs[head] = arc;
           queue.push(
             head,
-            stopsAtGoal ? cost + this.getStraightDistanceM(head, goal) : cost,
+            goal === NO_INDEX
+              ? cost
+              : cost + getNodeDistanceM(graph, head, goal),
           );
         }
       }
@@ -148,12 +152,5 @@ export class ShortestPathTree {
     this.parentArcs[root] = rootArc;
     this.queue.clear();
     this.queue.push(root, 0);
-  }
-
-  private getStraightDistanceM(node: number, goal: number): number {
-    const {nodeXM, nodeYM} = this.graph;
-    return goal === NO_INDEX
-      ? 0
-      : getNorm(nodeXM[goal] - nodeXM[node], nodeYM[goal] - nodeYM[node]);
   }
 }
