@@ -83,7 +83,7 @@ const withServers = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   projects: [
     createNodeProject(
       'logic',

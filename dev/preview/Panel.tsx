@@ -1,6 +1,7 @@
 import {useState, type ChangeEvent, type ReactElement} from 'react';
 import {appActivated} from '../../src/store/appLifecycle';
 import {clockTicked, readClock} from '../../src/store/clock/clockSlice';
+import {GuidanceSection} from '../guidance/GuidanceSection';
 import {parseHealthRecordsFile} from '../health/parseHealthRecordsFile';
 import type {PreviewHandle} from './previewHandle';
 import {previewOptionsSchema, type PreviewOptions} from './previewOptions';
@@ -65,11 +66,13 @@ function RecordsFileInput(): ReactElement {
 /** The controls beside the phone frame. */
 export function Panel({
   options,
-  handle: {services, store},
+  handle,
 }: {
   options: PreviewOptions;
   handle: PreviewHandle;
 }): ReactElement {
+  const {services, store} = handle;
+
   function advanceClock(stepH: number): void {
     services.clock.setNowMs(services.clock.getNowMs() + stepH * 3_600_000);
     store.dispatch(clockTicked(readClock(services.clock)));
@@ -126,6 +129,7 @@ export function Panel({
           Send a push message
         </button>
       </fieldset>
+      <GuidanceSection preview={handle} />
     </>
   );
 }

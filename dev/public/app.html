@@ -36,6 +36,10 @@
       input:focus {
         outline: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(> input[role='switch']:checked) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

@@ -48,7 +48,7 @@ export const RouteThumbnail = memo(function RouteThumbnailView({
           points={getSvgPoints(polyline, size)}
           fill="none"
           stroke={color}
-          strokeWidth={2}
+          strokeWidth={Math.max(2, size / 50)}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

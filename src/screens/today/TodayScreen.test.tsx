@@ -71,7 +71,7 @@ test('a failed sync keeps the scores and offers a retry', async () => {
   expect(
     await screen.findByRole('button', {name: 'Try again'}),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Hard')).toBeOnTheScreen();
+  expect(await screen.findByText('Hard')).toBeOnTheScreen();
 });
 
 test('a hidden score shows only while its ring is held', async () => {
