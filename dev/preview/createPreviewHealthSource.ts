@@ -39,6 +39,8 @@ export async function createPreviewHealthSource(
     dayCount: days,
     loops: await fetchSyntheticLoops(position),
   });
+  source.storeType =
+    scenario === 'storeMissing' ? 'healthConnect' : 'healthKit';
   if (onboarding) {
     source.accessAnswer = scenario === 'accessDenied' ? 'denied' : 'granted';
     source.setAccessStatus('notRequested');

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Position} from '../../common/schemas/position';
 import type {PremiumFeature} from '../lib/entitlement/featureAccess';
 import type {TrendMetricKey} from '../lib/trends/trendMetrics';
 import type {MetricKey} from '../models/metricKey';
@@ -30,7 +31,7 @@ export type RootStackParams = {
   Recap: {workoutId: string};
   /** A saved route by its id, or a route that is not saved yet. */
   RoutePreview: {routeId: string} | {route: Route};
-  DrawRoute: undefined;
+  DrawRoute: {center?: Position} | undefined;
   Guidance: undefined;
   HeartRateSettings: undefined;
   Upgrade: {feature?: PremiumFeature};
