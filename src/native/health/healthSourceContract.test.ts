@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import {createTestServices} from '../../../test/createTestServices';
 import {FakeHealthSource} from '../../../test/fakes/fakeHealthSource';
 import {FakeClock, FakeKeyValueStorage} from '../../../test/fakes/fakeSystem';
 import {healthConnectStore} from '../../../test/native/fakeHealthConnect';
@@ -14,6 +15,9 @@ import {
 } from '../../../test/native/sampleRecords';
 import {DAY_MS, MINUTE_MS} from '../../lib/time/durations';
 import {HEALTH_RECORD_TYPES} from '../../models/healthRecords';
+import {getVisibleHistory} from '../../store/health/getVisibleHistory';
+import {syncHealth} from '../../store/health/syncHealth';
+import {openAppStore} from '../../store/openAppStore';
 import {READ_TYPES as HEALTH_CONNECT_TYPES} from './healthConnect/permissions';
 import {createHealthConnectSource} from './healthConnect/createHealthConnectSource';
 import {READ_TYPES as HEALTH_KIT_TYPES} from './healthKit/authorization';
@@ -204,6 +208,42 @@ describe.each([
     test('rejects when the store fails, so that a failure never looks like no data', async () => {
       store.failReads();
       await expect(readAllRecords(source, 'sleepSamples')).rejects.toThrow();
+    });
+
+    describe('after the app’s sync', () => {
+      let appStore;
+
+      async function syncAndListWorkoutIds() {
+        await appStore.dispatch(syncHealth());
+        const history = appStore.dispatch((_dispatch, getState, dependencies) =>
+          getVisibleHistory(getState(), dependencies),
+        );
+        return (await history.listWorkoutSummaries()).map(
+          summary => summary.id,
+        );
+      }
+
+      beforeEach(async () => {
+        appStore = await openAppStore(
+          await createTestServices({clock, healthSource: source}),
+        );
+        await appStore.dispatch(syncHealth());
+      });
+
+      test('a deletion in the store removes the stored workout', async () => {
+        store.deleteRecord('workouts', records.workouts[0].id);
+        expect(await syncAndListWorkoutIds()).toEqual([]);
+      });
+
+      test('a denial erases nothing', async () => {
+        store.deny('workouts');
+        expect(await syncAndListWorkoutIds()).toEqual([records.workouts[0].id]);
+      });
+
+      test('a failing store erases nothing', async () => {
+        store.failReads();
+        expect(await syncAndListWorkoutIds()).toEqual([records.workouts[0].id]);
+      });
     });
 
     test('reports a missing store and reads nothing from it', async () => {
