@@ -6,6 +6,8 @@ import {ChartFrame, type ChartTooltip} from './ChartFrame';
 import type {ValueTick} from './LineChart';
 
 const TOP_PADDING = 8;
+/** In a narrower column, the first and last labels align to the plot's edges. */
+const MIN_CENTERED_LABEL_WIDTH = 28;
 
 export interface ColumnLayout {
   /** The centre of the column at `index`. */
@@ -53,6 +55,8 @@ export function ColumnChart({
 
   function renderChart(width: number): ReactNode {
     const layout = createLayout(width);
+    const labelOverhang =
+      layout.columnWidth >= MIN_CENTERED_LABEL_WIDTH ? layout.columnWidth : 0;
     return (
       <>
         <YAxis
@@ -65,8 +69,8 @@ export function ColumnChart({
         />
         {renderColumns(layout)}
         <XAxis
-          left={Y_AXIS_WIDTH}
-          right={width}
+          left={Y_AXIS_WIDTH - labelOverhang}
+          right={width + labelOverhang}
           height={height}
           ticks={xTicks.map(({value, label}) => ({
             position: layout.getX(value),

@@ -34,7 +34,7 @@ a { color: ${colors.accent}; text-underline-offset: 3px; text-decoration-thickne
 ul { padding-left: 1.1em; }
 li + li { margin-top: 8px; }
 li::marker { color: ${colors.accent}; }
-blockquote { padding: 12px 14px; border-radius: 12px; background: ${colors.screen}; font-weight: 500; text-align: center; }
+blockquote { padding: 12px 14px; border-radius: 12px; background: ${colors.screen}; font-weight: 500; text-align: center; text-wrap: balance; }
 blockquote p { margin: 0; }
 table { width: 100%; border-collapse: collapse; font-size: 0.9375rem; }
 th { color: ${colors.muted}; font-size: 0.8125rem; font-weight: 400; text-align: left; }

@@ -14,6 +14,12 @@ test('an excerpt is cut at word boundaries around the match', () => {
   );
 });
 
+test('an excerpt starts at the sentence of the match', () => {
+  expect(extractExcerpt('First one. Second target.', ['target'])).toBe(
+    'Second target.',
+  );
+});
+
 test('a short text is its own excerpt', () => {
   expect(extractExcerpt('One short line.', ['line'])).toBe('One short line.');
 });

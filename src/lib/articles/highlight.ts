@@ -6,8 +6,8 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-const EXCERPT_LENGTH = 130;
-const EXCERPT_LEAD_LENGTH = 40;
+const EXCERPT_LENGTH = 110;
+const EXCERPT_LEAD_LENGTH = 50;
 
 function createTermPattern(terms: readonly string[]): RegExp {
   return new RegExp(`\\b(${terms.map(escapeRegExp).join('|')})\\b`, 'i');
@@ -29,12 +29,16 @@ export function highlightTerms(
 export function extractExcerpt(text: string, terms: readonly string[]): string {
   const longestTerm = maxBy(terms, term => term.length) ?? '';
   const matchIndex = text.search(createTermPattern([longestTerm]));
-  const startIndex =
-    matchIndex <= EXCERPT_LEAD_LENGTH
-      ? 0
-      : text.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
+  const precedingText = text.slice(0, Math.max(0, matchIndex));
+  const sentenceIndex = precedingText.includes('. ')
+    ? precedingText.lastIndexOf('. ') + 2
+    : 0;
+  const isSentenceStart = matchIndex - sentenceIndex <= EXCERPT_LEAD_LENGTH;
+  const startIndex = isSentenceStart
+    ? sentenceIndex
+    : text.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
   const endIndex = text.indexOf(' ', startIndex + EXCERPT_LENGTH);
-  const prefix = startIndex > 0 ? '…' : '';
+  const prefix = isSentenceStart ? '' : '…';
   return endIndex === -1
     ? prefix + text.slice(startIndex)
     : `${prefix}${text.slice(startIndex, endIndex)}…`;

@@ -6,12 +6,14 @@ export interface ValueRange {
 export const BASELINE_POSITIONS = ['below', 'within', 'above'] as const;
 export type BaselinePosition = (typeof BASELINE_POSITIONS)[number];
 
+/** Compares whole numbers, so that the result agrees with the displayed ones. */
 export function getBaselinePosition(
   value: number,
   baselineRange: ValueRange,
 ): BaselinePosition {
-  if (value < baselineRange.min) {
+  const roundedValue = Math.round(value);
+  if (roundedValue < Math.round(baselineRange.min)) {
     return 'below';
   }
-  return value > baselineRange.max ? 'above' : 'within';
+  return roundedValue > Math.round(baselineRange.max) ? 'above' : 'within';
 }

@@ -18,16 +18,12 @@ function createDays(fields: object[]) {
   );
 }
 
-function createRecoveryDays(values: (number | null)[]) {
-  return createDays(values.map(recovery => ({recovery})));
+function createScoreDays(values: (number | null)[]) {
+  return createDays(values.map(sleepScore => ({sleepScore})));
 }
 
 test('a day without a value is a gap, not a zero', () => {
-  const trend = buildTrend(
-    createRecoveryDays([40, null, 60]),
-    'recovery',
-    WEEK,
-  );
+  const trend = buildTrend(createScoreDays([40, null, 60]), 'sleepScore', WEEK);
   expect(trend?.buckets.map(bucket => bucket.value)).toEqual([
     null,
     null,
@@ -41,8 +37,8 @@ test('a day without a value is a gap, not a zero', () => {
 
 test('the mean and extremes use only days of the range', () => {
   const trend = buildTrend(
-    createRecoveryDays([99, 10, 20, 30, 40, 50, 60, 70]),
-    'recovery',
+    createScoreDays([99, 10, 20, 30, 40, 50, 60, 70]),
+    'sleepScore',
     WEEK,
   );
   expect([trend?.mean, trend?.lowest.value, trend?.highest.value]).toEqual([
@@ -51,13 +47,13 @@ test('the mean and extremes use only days of the range', () => {
 });
 
 test('a range without values has no trend', () => {
-  expect(buildTrend(createRecoveryDays([null]), 'recovery', WEEK)).toBeNull();
+  expect(buildTrend(createScoreDays([null]), 'sleepScore', WEEK)).toBeNull();
 });
 
 test('the baseline range first appears on the 14th value', () => {
   const trend = buildTrend(
-    createRecoveryDays(Array(14).fill(50)),
-    'recovery',
+    createScoreDays(Array(14).fill(50)),
+    'sleepScore',
     WEEK,
   );
   expect(trend?.buckets.slice(-2).map(bucket => bucket.baselineRange)).toEqual([
@@ -68,8 +64,8 @@ test('the baseline range first appears on the 14th value', () => {
 
 test('a value 60 days back is outside the baseline window', () => {
   const trend = buildTrend(
-    createRecoveryDays([0, ...Array(60).fill(50)]),
-    'recovery',
+    createScoreDays([0, ...Array(60).fill(50)]),
+    'sleepScore',
     WEEK,
   );
   expect(trend?.latest.baselineRange).toEqual({min: 49, max: 51});
@@ -90,6 +86,15 @@ test('HRV uses the baseline that scoring stored', () => {
   expect(trend?.positionCounts).toEqual({below: 1, within: 1, above: 2});
 });
 
+test('recovery is above its baseline range from the score that allows Hard', () => {
+  const trend = buildTrend(
+    createDays([32, 33, 66, 67].map(recovery => ({recovery}))),
+    'recovery',
+    WEEK,
+  );
+  expect(trend?.positionCounts).toEqual({below: 1, within: 2, above: 1});
+});
+
 test('rest days do not lower the mean strain', () => {
   expect(
     buildTrend(createDays([{strain: 50}, {strain: 0}]), 'strain', WEEK)?.mean,
@@ -98,8 +103,8 @@ test('rest days do not lower the mean strain', () => {
 
 test('a year is averaged by week', () => {
   const trend = buildTrend(
-    createRecoveryDays([90, 10, 20, 30, 40, 50, 60, 70]),
-    'recovery',
+    createScoreDays([90, 10, 20, 30, 40, 50, 60, 70]),
+    'sleepScore',
     getTrailingRange(END_DATE, 365),
   );
   expect(trend?.buckets.slice(-2).map(bucket => bucket.value)).toEqual([
@@ -111,11 +116,7 @@ test('a bounded number of buckets covers any range without overlap', () => {
   fc.assert(
     fc.property(fc.integer({min: 1, max: 8_000}), dayCount => {
       const range = getTrailingRange(END_DATE, dayCount);
-      const {buckets} = buildTrend(
-        createRecoveryDays([50]),
-        'recovery',
-        range,
-      )!;
+      const {buckets} = buildTrend(createScoreDays([50]), 'sleepScore', range)!;
       expect(buckets.length).toBeLessThanOrEqual(MAX_BUCKET_COUNT);
       expect([
         ...buckets.map(bucket => bucket.startDate),

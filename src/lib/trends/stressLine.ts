@@ -1,4 +1,3 @@
-import meanBy from 'lodash/meanBy';
 import type {StressPoint} from '../../models/dailyMetrics';
 import type {ChartPoint} from '../charts/downsample';
 import {
@@ -6,8 +5,22 @@ import {
   STRESS_BUCKET_MS,
 } from '../scoring/constants';
 
-/** A point is drawn as the mean of itself and this many points on each side. */
-const SMOOTHING_RADIUS = 2;
+/** The weights of a point and its neighbours; the middle one is the point's own. */
+const SMOOTHING_WEIGHTS = [1, 2, 3, 2, 1];
+
+function smoothStress(points: readonly StressPoint[], index: number): number {
+  const firstIndex = index - (SMOOTHING_WEIGHTS.length - 1) / 2;
+  let weightedSum = 0;
+  let weightSum = 0;
+  SMOOTHING_WEIGHTS.forEach((weight, offset) => {
+    const point = points[firstIndex + offset];
+    if (point) {
+      weightedSum += weight * point.stress;
+      weightSum += weight;
+    }
+  });
+  return weightedSum / weightSum;
+}
 
 function splitAtGaps(points: readonly StressPoint[]): StressPoint[][] {
   const segments: StressPoint[][] = [];
@@ -30,13 +43,7 @@ export function buildStressLine(points: readonly StressPoint[]): ChartPoint[] {
     {x: segment[0].timeMs - STRESS_BUCKET_MS / 2, y: null},
     ...segment.map(({timeMs}, index) => ({
       x: timeMs + STRESS_BUCKET_MS / 2,
-      y: meanBy(
-        segment.slice(
-          Math.max(0, index - SMOOTHING_RADIUS),
-          index + SMOOTHING_RADIUS + 1,
-        ),
-        neighbor => neighbor.stress,
-      ),
+      y: smoothStress(segment, index),
     })),
     {x: segment[segment.length - 1].timeMs + STRESS_BUCKET_MS * 1.5, y: null},
   ]);

@@ -1,7 +1,19 @@
 import type {Baseline} from '../../models/baseline';
 import type {DailyMetrics} from '../../models/dailyMetrics';
 import type {MetricKey} from '../../models/metricKey';
-import {MIN_BASELINE_WORKOUT_COUNT} from '../scoring/constants';
+import {
+  MIN_BASELINE_WORKOUT_COUNT,
+  MIN_EASY_RECOVERY,
+  MIN_HARD_RECOVERY,
+  SCORE_MIDPOINT,
+  SCORE_POINTS_PER_DEVIATION,
+} from '../scoring/constants';
+import type {ValueRange} from './baselinePosition';
+
+export const STRESS_BASELINE_RANGE = {
+  min: SCORE_MIDPOINT - SCORE_POINTS_PER_DEVIATION,
+  max: SCORE_MIDPOINT + SCORE_POINTS_PER_DEVIATION,
+};
 
 export const TREND_METRIC_KEYS = [
   'recovery',
@@ -21,6 +33,8 @@ export interface TrendMetric {
   getStoredBaseline?(day: DailyMetrics): Baseline | undefined;
   /** Overrides `MIN_BASELINE_DAY_COUNT` for a computed baseline. */
   minSampleCount?: number;
+  /** For a score that is already relative to the baseline. */
+  fixedRange?: ValueRange;
   isScore?: boolean;
 }
 
@@ -34,7 +48,10 @@ function defineComparedMetric(
 }
 
 export const TREND_METRICS: Record<TrendMetricKey, TrendMetric> = {
-  recovery: {getValue: day => day.recovery, isScore: true},
+  recovery: {
+    getValue: day => day.recovery,
+    fixedRange: {min: MIN_EASY_RECOVERY, max: MIN_HARD_RECOVERY - 1},
+  },
   sleepScore: {getValue: day => day.sleepScore, isScore: true},
   // Strain is defined against training days, so a rest day's 0 is not a sample.
   strain: {
@@ -45,6 +62,6 @@ export const TREND_METRICS: Record<TrendMetricKey, TrendMetric> = {
   hrv: defineComparedMetric('hrv'),
   restingHeartRate: defineComparedMetric('restingHeartRate'),
   sleepDuration: {getValue: day => day.night?.asleepMin ?? null},
-  stress: {getValue: day => day.stress, isScore: true},
+  stress: {getValue: day => day.stress, fixedRange: STRESS_BASELINE_RANGE},
   rollingEffort: defineComparedMetric('rollingEffort'),
 };

@@ -21,6 +21,25 @@ export interface TrendSample {
   baselineRange: ValueRange | null;
 }
 
+function getSampleRange(
+  day: DailyMetrics,
+  metric: TrendMetric,
+  windowValues: readonly number[],
+): ValueRange | null {
+  const baseline =
+    metric.getStoredBaseline?.(day) ??
+    createBaseline(
+      windowValues,
+      metric.minSampleCount ?? MIN_BASELINE_DAY_COUNT,
+      DISPLAY_DEVIATION_FLOOR,
+    );
+  if (baseline.status === 'learning') {
+    return null;
+  }
+  const {min, max} = getBaselineRange(baseline);
+  return {min, max: metric.isScore ? Math.min(max, MAX_SCORE) : max};
+}
+
 /** One sample for each of `days` that has a value. `days` are ordered oldest first. */
 export function listTrendSamples(
   days: readonly DailyMetrics[],
@@ -42,19 +61,13 @@ export function listTrendSamples(
       windowValues.shift();
     }
     windowValues.push(value);
-    const baseline =
-      metric.getStoredBaseline?.(day) ??
-      createBaseline(
-        windowValues,
-        metric.minSampleCount ?? MIN_BASELINE_DAY_COUNT,
-        DISPLAY_DEVIATION_FLOOR,
-      );
-    const baselineRange =
-      baseline.status === 'ready' ? getBaselineRange(baseline) : null;
-    if (baselineRange && metric.isScore) {
-      baselineRange.max = Math.min(baselineRange.max, MAX_SCORE);
-    }
-    samples.push({date: day.date, dayIndex, value, baselineRange});
+    samples.push({
+      date: day.date,
+      dayIndex,
+      value,
+      baselineRange:
+        metric.fixedRange ?? getSampleRange(day, metric, windowValues),
+    });
   }
   return samples;
 }

@@ -26,10 +26,8 @@ function ReadingList({
     readings,
     initialTag,
   );
-  const [editedTimeMs, setEditedTimeMs] = useState<number>();
-  const editedReading = readings.find(
-    reading => reading.timeMs === editedTimeMs,
-  );
+  const [editedId, setEditedId] = useState<string>();
+  const editedReading = readings.find(reading => reading.id === editedId);
   const lastIndex = filteredReadings.length - 1;
   return (
     <>
@@ -43,10 +41,7 @@ function ReadingList({
         renderItem={({item, index}) => (
           <View
             className={`bg-card px-4 ${index === 0 ? 'rounded-t-card pt-1.5' : ''} ${index === lastIndex ? 'mb-2.5 rounded-b-card pb-1.5' : ''}`}>
-            <ReadingRow
-              reading={item}
-              onPress={() => setEditedTimeMs(item.timeMs)}
-            />
+            <ReadingRow reading={item} onPress={() => setEditedId(item.id)} />
           </View>
         )}
         ListFooterComponent={<HiddenHistoryCard />}
@@ -55,7 +50,7 @@ function ReadingList({
         <TagEditorDialog
           reading={editedReading}
           usedTags={tagFilter.tags}
-          onClose={() => setEditedTimeMs(undefined)}
+          onClose={() => setEditedId(undefined)}
         />
       )}
     </>

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card, CardHeader} from '../../components/Card';
+import {SectionFootnote} from '../../components/SectionTitle';
 import {HiddenHistoryCard} from '../../components/states/LockedCard';
-import {Text} from '../../components/Text';
+
 import {useAppSelector} from '../../hooks/useAppStore';
 import {
   filterReadingsByRange,
@@ -43,10 +44,8 @@ function BloodPressureContent({
   const today = useAppSelector(selectToday);
   const [filteredReadings, tagFilter] = useFilteredReadings(readings);
   const [pagedEndDate, setPagedEndDate] = useState<LocalDate>();
-  const [editedTimeMs, setEditedTimeMs] = useState<number>();
-  const editedReading = readings.find(
-    reading => reading.timeMs === editedTimeMs,
-  );
+  const [editedId, setEditedId] = useState<string>();
+  const editedReading = readings.find(reading => reading.id === editedId);
 
   // After a break longer than the window, start at the latest reading instead of an empty chart.
   const latestDate = getReadingDate(readings[0]);
@@ -94,7 +93,7 @@ function BloodPressureContent({
             <ReadingRow
               key={reading.id}
               reading={reading}
-              onPress={() => setEditedTimeMs(reading.timeMs)}
+              onPress={() => setEditedId(reading.id)}
             />
           ))}
         </View>
@@ -109,14 +108,12 @@ function BloodPressureContent({
         />
       </Card>
       {range.startDate <= limits.startDate && <HiddenHistoryCard />}
-      <Text variant="caption" tone="muted" className="px-4 text-center">
-        {t('disclaimer')}
-      </Text>
+      <SectionFootnote>{t('disclaimer')}</SectionFootnote>
       {editedReading && (
         <TagEditorDialog
           reading={editedReading}
           usedTags={tagFilter.tags}
-          onClose={() => setEditedTimeMs(undefined)}
+          onClose={() => setEditedId(undefined)}
         />
       )}
     </>

@@ -1,6 +1,5 @@
-import once from 'lodash/once';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -8,13 +7,9 @@ import {IconBadge} from '../../../components/IconBadge';
 import {StateCard} from '../../../components/states/StateCard';
 import {Text, type TextProps} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {ARTICLES} from '../../../i18n/locales/en/articles/allArticles';
-import {createArticleSearch} from '../../../lib/articles/articleSearch';
+import type {ArticleMatch} from '../../../lib/articles/articleSearch';
 import type {TextSegment} from '../../../lib/articles/highlight';
 import {CATEGORY_ICONS} from '../categoryIcons';
-
-/** The first call builds the index. */
-export const getArticleSearch = once(() => createArticleSearch(ARTICLES));
 
 function HighlightedText({
   segments,
@@ -43,18 +38,18 @@ function HighlightedText({
 }
 
 interface SearchResultsProps {
-  query: string;
+  matches: ArticleMatch[];
   onOpen: (articleId: string) => void;
   onClear: () => void;
 }
 
 export function SearchResults({
-  query,
+  matches,
   onOpen,
   onClear,
 }: SearchResultsProps): ReactElement {
   const {t} = useTranslation('articles');
-  const matches = useMemo(() => getArticleSearch()(query), [query]);
+
   if (matches.length === 0) {
     return (
       <StateCard

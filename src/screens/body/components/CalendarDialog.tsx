@@ -2,7 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Calendar, type CalendarProps} from 'react-native-calendars';
+import {
+  Calendar,
+  type CalendarProps,
+  type DateData,
+} from 'react-native-calendars';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
 import {FONT_FAMILIES} from '../../../constants/layout';
@@ -12,6 +16,7 @@ import type {DateRange, LocalDate} from '../../../models/localDate';
 import {useListDailyMetricsQuery} from '../../../store/health/healthApi';
 import type {Palette} from '../../../themes/palette';
 import {useTheme} from '../../../themes/ThemeProvider';
+import {DayCell} from './DayCell';
 
 const MONDAY_INDEX = 1;
 const MAX_MONTH_DAY_COUNT = 31;
@@ -21,15 +26,7 @@ function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
     calendarBackground: colors.card,
     monthTextColor: colors.primary,
     textSectionTitleColor: colors.muted,
-    dayTextColor: colors.primary,
-    todayTextColor: colors.accent,
-    textDisabledColor: `${colors.muted}66`,
-    selectedDayBackgroundColor: colors.accentFill,
-    selectedDayTextColor: colors.onAccent,
-    dotColor: colors.accent,
-    selectedDotColor: colors.onAccent,
-    textDayFontFamily: FONT_FAMILIES.regular,
-    textDayFontWeight: 'normal',
+    weekVerticalMargin: 0,
     textDayHeaderFontFamily: FONT_FAMILIES.regular,
     textMonthFontFamily: FONT_FAMILIES.medium,
     textMonthFontWeight: 'normal',
@@ -52,16 +49,14 @@ export function CalendarDialog({
   onClose,
 }: CalendarDialogProps): ReactElement {
   const {t} = useTranslation('body');
-  const {colors} = useTheme();
+  const {colors, colorScheme} = useTheme();
   const [month, setMonth] = useState(selectedDate.slice(0, 7));
   const startDate = `${month}-01`;
   const {data: days = []} = useListDailyMetricsQuery({
     startDate,
     endDate: addDays(startDate, MAX_MONTH_DAY_COUNT - 1),
   });
-  const dayMarks = Object.fromEntries(
-    days.filter(hasData).map(day => [day.date, {marked: true}]),
-  );
+  const datesWithData = new Set(days.filter(hasData).map(day => day.date));
   const arrows = {
     left: {
       Icon: ChevronLeft,
@@ -81,20 +76,31 @@ export function CalendarDialog({
   return (
     <Dialog title={t('calendar.title')} onClose={onClose}>
       <Calendar
+        // The calendar reads its theme only when it mounts.
+        key={colorScheme}
         testID="calendar"
-        initialDate={selectedDate}
-        minDate={limits.startDate}
-        maxDate={limits.endDate}
+        initialDate={startDate}
+
         firstDay={MONDAY_INDEX}
         hideExtraDays
-        disableAllTouchEventsForDisabledDays
+
         disableArrowLeft={arrows.left.isDisabled}
         disableArrowRight={arrows.right.isDisabled}
         theme={createCalendarTheme(colors)}
-        markedDates={{
-          ...dayMarks,
-          [selectedDate]: {...dayMarks[selectedDate], selected: true},
-        }}
+        dayComponent={({date}: {date?: DateData}) =>
+          date && (
+            <DayCell
+              date={date.dateString}
+              isSelected={date.dateString === selectedDate}
+              isDisabled={
+                date.dateString < limits.startDate ||
+                date.dateString > limits.endDate
+              }
+              hasData={datesWithData.has(date.dateString)}
+              onSelect={selectDate}
+            />
+          )
+        }
         renderArrow={(direction: keyof typeof arrows) => {
           const {Icon, isDisabled} = arrows[direction];
           return (
@@ -102,7 +108,6 @@ export function CalendarDialog({
           );
         }}
         onMonthChange={({dateString}) => setMonth(dateString.slice(0, 7))}
-        onDayPress={({dateString}) => selectDate(dateString)}
       />
       <Button
         variant="secondary"

@@ -1,9 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {formatDate} from '../../../lib/format/formatDate';
 import {
   addDays,
   getTrailingRange,
@@ -11,11 +8,10 @@ import {
 } from '../../../lib/time/localDate';
 import {getTrendInputRange} from '../../../lib/trends/buildTrend';
 import type {DateRange, LocalDate} from '../../../models/localDate';
+import {DayCell} from './DayCell';
 
 const STRIP_DAY_COUNT = 7;
 const SWIPE_DISTANCE = 24;
-/** Seven columns share the width, so their text cannot grow as far as other text. */
-const MAX_STRIP_FONT_SCALE = 1.4;
 
 /** The last date of the page that holds `date`. Pages are counted back from `today`. */
 function getStripEndDate(date: LocalDate, today: LocalDate): LocalDate {
@@ -75,35 +71,18 @@ export function DayStrip({
         role="radiogroup"
         collapsable={false}
         className="flex-row rounded-card bg-card p-1.5">
-        {dates.map(date => {
-          const isSelected = date === selectedDate;
-          return (
-            <Touchable
-              key={date}
-              role="radio"
-              aria-checked={isSelected}
-              aria-label={formatDate(date, 'full')}
-              disabled={date < limits.startDate}
-              onPress={() => onSelect(date)}
-              className={`flex-1 items-center rounded-control py-1.5 ${isSelected ? 'bg-accent-tint' : ''}`}>
-              <Text
-                variant="caption"
-                tone={isSelected ? 'accent' : 'muted'}
-                maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-                {formatDate(date, 'weekday')[0]}
-              </Text>
-              <Text
-                variant="label"
-                tone={isSelected ? 'accent' : 'primary'}
-                maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-                {Number(date.slice(-2))}
-              </Text>
-              <View
-                className={`mt-0.5 h-1 w-1 rounded-full ${datesWithData.has(date) ? 'bg-accent' : ''}`}
-              />
-            </Touchable>
-          );
-        })}
+        {dates.map(date => (
+          <View key={date} className="flex-1">
+            <DayCell
+              hasWeekday
+              date={date}
+              isSelected={date === selectedDate}
+              isDisabled={date < limits.startDate}
+              hasData={datesWithData.has(date)}
+              onSelect={onSelect}
+            />
+          </View>
+        ))}
       </View>
     </GestureDetector>
   );

@@ -7,23 +7,15 @@ import {
   type ChartScales,
 } from '../../../components/charts/LineChart';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {
-  MAX_SCORE,
-  SCORE_MIDPOINT,
-  SCORE_POINTS_PER_DEVIATION,
-} from '../../../lib/scoring/constants';
+import {MAX_SCORE, SCORE_MIDPOINT} from '../../../lib/scoring/constants';
 import {HOUR_MS} from '../../../lib/time/durations';
 import {buildStressLine} from '../../../lib/trends/stressLine';
+import {STRESS_BASELINE_RANGE} from '../../../lib/trends/trendMetrics';
 import type {DailyMetrics, DayDetail} from '../../../models/dailyMetrics';
 import type {TimeInterval} from '../../../models/healthRecords';
 import {useListWorkoutSummariesQuery} from '../../../store/health/healthApi';
 import {DATA_GRADIENTS, SLEEP_STAGE_COLORS} from '../../../themes/dataColors';
 import {useTheme} from '../../../themes/ThemeProvider';
-
-export const STRESS_BASELINE_RANGE = {
-  min: SCORE_MIDPOINT - SCORE_POINTS_PER_DEVIATION,
-  max: SCORE_MIDPOINT + SCORE_POINTS_PER_DEVIATION,
-};
 
 const CALM_COLOR = DATA_GRADIENTS.recovery[0];
 const LEVEL_COLORS = {

@@ -16,12 +16,13 @@ import {
 import {MINUTE_MS} from '../../../lib/time/durations';
 import {getBaselinePosition} from '../../../lib/trends/baselinePosition';
 import {getTimeOfDay} from '../../../lib/trends/timeOfDay';
+import {STRESS_BASELINE_RANGE} from '../../../lib/trends/trendMetrics';
 import type {
   DailyMetrics,
   DayDetail,
   StressInterval,
 } from '../../../models/dailyMetrics';
-import {STRESS_BASELINE_RANGE, StressChart} from './StressChart';
+import {StressChart} from './StressChart';
 
 interface IntervalRowProps {
   interval: StressInterval;

@@ -13,7 +13,7 @@ export const RECOVERY_ARTICLES: Article[] = [
     body: `
 ## How it is built
 
-Your usual, or baseline, is the average of the last **{{baselineDayCount}} days**, the scored day included. The shaded band on a chart is that average plus and minus one standard deviation: the range in which most of your days fall.
+Your usual, or baseline, is the average of the last **{{baselineDayCount}} days**, the scored day included. The shaded band on a chart is that average plus and minus one standard deviation: the range in which most of your days fall. Recovery and stress are already measured against your usual, so their bands stay fixed.
 
 > distance from usual = (value − average) ÷ standard deviation
 

@@ -48,9 +48,9 @@ Wakemile turns [climb](#elevationGain) into extra flat distance, then divides by
 | Walk | {{walkFlatMetersPerGainMeter}} m on the flat |
 | Ride | {{rideFlatMetersPerGainMeter}} m on the flat |
 
-Your speed is learned from {{minimumWorkoutCount}} workouts of the sport. Until then you set it yourself. Asking for a loop by minutes uses the same speed to choose a distance. Your pace never leaves the phone.
+Your speed is the median of your recent workouts in the sport, and needs {{minimumWorkoutCount}} of them. Until then you set it yourself. Asking for a loop by minutes uses your usual speed, hills included, to choose a distance. Your pace never leaves the phone.
 
-The expected [effort](#effort) is that time multiplied by the effort that a minute of this sport usually costs you.
+The expected [effort](#effort) is that flat distance multiplied by the effort that a flat metre of this sport usually costs you.
 
 ## The research
 

@@ -153,7 +153,7 @@ In Kitamura’s laboratory study, it took about four days of extended sleep to r
     id: 'bedtime',
     category: 'sleep',
     title: 'Tonight’s bedtime',
-    summary: 'When to be asleep to meet your need by your usual waking time.',
+    summary: 'When to go to bed to meet your need by your usual waking time.',
     metricKeys: ['bedtime'],
     sources: [SOURCES.windred2024],
     body: `
@@ -172,7 +172,7 @@ Windred and colleagues found that people with more regular sleep and waking time
 ## Limits
 
 - It does not know your alarm, your shifts or your holidays.
-- It allows no time for falling asleep unless your device records that as time awake.
+- It allows no time for falling asleep unless your device records that time.
 `,
   },
 ];
