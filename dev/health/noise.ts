@@ -1,6 +1,5 @@
 import {uniformFloat64} from 'pure-rand/distribution/uniformFloat64';
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
-import {hashId} from '../../src/lib/sync/hashId';
 
 export interface Noise {
   getUniform(min: number, max: number): number;
@@ -9,9 +8,17 @@ export interface Noise {
   getBoolean(probability: number): boolean;
 }
 
+/** FNV-1a. */
+function hashSeed(seed: string): number {
+  return [...seed].reduce(
+    (hash, character) => Math.imul(hash ^ character.charCodeAt(0), 0x01000193),
+    0x811c9dc5,
+  );
+}
+
 /** Each `seed` has its own stream, so a day's records do not depend on which others are generated. */
 export function createNoise(seed: string): Noise {
-  const generator = xoroshiro128plus(hashId(seed) | 0);
+  const generator = xoroshiro128plus(hashSeed(seed));
   const getUnit = (): number => uniformFloat64(generator);
   // The first outputs of similar seeds are correlated.
   for (let index = 0; index < 4; index++) {

@@ -36,6 +36,9 @@ export interface StillHeartRate {
   /** Ascending; bucket 0 begins at the day's `startMs`. */
   bucketIndexes: number[];
   bpms: number[];
+  /** The moments of `bpms`. */
+  mean: number;
+  squaredDeviationSum: number;
 }
 
 export interface WorkoutHeartRate {

@@ -7,7 +7,7 @@ export type SqlReader = Pick<SqlConnection, 'execute'>;
 export type YieldToUi = () => Promise<void>;
 
 /** The records that a loop handles between two calls of `YieldToUi`. */
-export const RECORDS_PER_SLICE = 500;
+export const RECORDS_PER_SLICE = 250;
 
 /** A page of changes, or all that the store holds in an interval. */
 export interface RecordBatch<Record> {

@@ -48,7 +48,9 @@ async function groupIntoSeries(
       seriesById.set(record.id, series);
     }
     const sample = convertToSample(record, series.idHash);
-    series.startMs = Math.min(series.startMs, sample.startMs);
+    if (sample.startMs < series.startMs) {
+      series.startMs = sample.startMs;
+    }
     if (
       type !== 'stepSamples' ||
       getDurationMs(sample) <= MAX_STEP_SAMPLE_DURATION_MS
@@ -144,6 +146,7 @@ class BlockChanges {
   }
 
   addSeries(series: Series): void {
+    const hasRemovals = this.removedOffsetsMin.size > 0;
     let block: SampleBlock | undefined;
     series.samples.forEach(sample => {
       const utcDayIndex = getBlockDayIndex(series, sample);
@@ -154,8 +157,11 @@ class BlockChanges {
         block = this.openBlock(utcDayIndex, sample.source);
       }
       // An offset that came from the phone's zone would differ after travel, so the first one stays.
-      sample.utcOffsetMin =
-        this.removedOffsetsMin.get(getSampleKey(sample)) ?? sample.utcOffsetMin;
+      if (hasRemovals) {
+        sample.utcOffsetMin =
+          this.removedOffsetsMin.get(getSampleKey(sample)) ??
+          sample.utcOffsetMin;
+      }
       block.samples.push(sample);
     });
   }

@@ -10,24 +10,24 @@ export interface DeviationFloor {
   absolute: number;
 }
 
-export function getSum(values: readonly number[]): number {
+export function getSum(values: ArrayLike<number>): number {
   let sum = 0;
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0, count = values.length; index < count; index++) {
     sum += values[index];
   }
   return sum;
 }
 
-export function getMean(values: readonly number[]): number {
+export function getMean(values: ArrayLike<number>): number {
   return values.length === 0 ? 0 : getSum(values) / values.length;
 }
 
 export function getSquaredDeviationSum(
-  values: readonly number[],
+  values: ArrayLike<number>,
   mean: number,
 ): number {
   let sum = 0;
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0, count = values.length; index < count; index++) {
     const deviation = values[index] - mean;
     sum += deviation * deviation;
   }
@@ -50,7 +50,7 @@ export function getStandardDeviation(
 }
 
 export function createBaseline(
-  values: readonly number[],
+  values: ArrayLike<number>,
   minSampleCount: number,
   floor: DeviationFloor,
 ): Baseline {
@@ -125,6 +125,6 @@ export function getSortedMedian(sortedValues: ArrayLike<number>): number {
 }
 
 /** `values` is not empty. */
-export function getMedian(values: readonly number[]): number {
+export function getMedian(values: ArrayLike<number>): number {
   return getSortedMedian(new Float64Array(values).sort());
 }

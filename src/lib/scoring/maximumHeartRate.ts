@@ -4,7 +4,7 @@ import {
   MAXIMUM_HEART_RATE_WINDOW_DAY_COUNT,
   MIN_BASELINE_WORKOUT_COUNT,
 } from './constants';
-import {selectWorkoutWindow} from './workoutWindow';
+import {findWorkoutWindow} from './workoutWindow';
 
 /**
  * The second-highest workout peak, so that one sensor fault cannot set it.
@@ -22,15 +22,15 @@ export function findObservedMaximumBpm(
     return null;
   }
   const tenthDate = heartRateWorkouts[MIN_BASELINE_WORKOUT_COUNT - 1].date;
-  const workouts = selectWorkoutWindow(
+  const {startIndex, endIndex} = findWorkoutWindow(
     heartRateWorkouts,
     date < tenthDate ? tenthDate : date,
     MAXIMUM_HEART_RATE_WINDOW_DAY_COUNT,
   );
   let highestBpm = 0;
   let secondHighestBpm = 0;
-  for (let index = 0; index < workouts.length; index++) {
-    const peakBpm = workouts[index].peakBpm ?? 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    const peakBpm = heartRateWorkouts[index].peakBpm ?? 0;
     if (peakBpm > secondHighestBpm) {
       secondHighestBpm = Math.min(peakBpm, highestBpm);
       highestBpm = Math.max(peakBpm, highestBpm);

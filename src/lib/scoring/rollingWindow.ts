@@ -1,16 +1,25 @@
 import {BASELINE_WINDOW_DAY_COUNT} from './constants';
 
+const INITIAL_CAPACITY = 64;
+
 /** The values of the `dayCount` days that end on a given day. Days only move forward. */
 export class RollingWindow {
   private readonly dayIndexes: number[] = [];
-  private readonly values: number[] = [];
+  // A typed array, because Hermes copies a slice of a plain one element by element.
+  private values = new Float64Array(INITIAL_CAPACITY);
   private startIndex = 0;
 
   constructor(private readonly dayCount = BASELINE_WINDOW_DAY_COUNT) {}
 
   addValue(dayIndex: number, value: number): void {
-    this.dayIndexes.push(dayIndex);
-    this.values.push(value);
+    const count = this.dayIndexes.length;
+    if (count === this.values.length) {
+      const values = new Float64Array(2 * count);
+      values.set(this.values);
+      this.values = values;
+    }
+    this.dayIndexes[count] = dayIndex;
+    this.values[count] = value;
   }
 
   getLastDayIndex(): number {
@@ -21,12 +30,16 @@ export class RollingWindow {
     while (this.dayIndexes[this.startIndex] <= dayIndex - this.dayCount) {
       this.startIndex++;
     }
-    return this.values.length - this.startIndex;
+    return this.dayIndexes.length - this.startIndex;
   }
 
-  /** Oldest first. */
-  listValues(dayIndex: number): number[] {
-    return this.values.slice(this.values.length - this.countValues(dayIndex));
+  /** Oldest first; a view that the caller must not change. */
+  listValues(dayIndex: number): Float64Array {
+    const endIndex = this.dayIndexes.length;
+    return this.values.subarray(
+      endIndex - this.countValues(dayIndex),
+      endIndex,
+    );
   }
 }
 
@@ -46,8 +59,10 @@ export class SeriesWindows {
       : (this.windowsByKey.get(key)?.countValues(dayIndex) ?? 0);
   }
 
-  listValues(key: string, dayIndex: number): number[] {
-    return this.windowsByKey.get(key)?.listValues(dayIndex) ?? [];
+  listValues(key: string, dayIndex: number): Float64Array {
+    return (
+      this.windowsByKey.get(key)?.listValues(dayIndex) ?? new Float64Array(0)
+    );
   }
 
   /** The sample count of the fullest series. */

@@ -10,8 +10,6 @@ import {getDurationMs, getOverlapMs} from '../time/intervals';
 import {
   convertZToScore,
   createBaseline,
-  getMean,
-  getSquaredDeviationSum,
   getStandardDeviation,
   getZScore,
 } from './baseline';
@@ -21,6 +19,8 @@ import {
   MIN_BASELINE_DAY_COUNT,
   MIN_STRESS_BUCKET_COUNT,
   MIN_STRESS_INTERVAL_MS,
+  SCORE_MIDPOINT,
+  SCORE_POINTS_PER_DEVIATION,
   STRESS_BUCKET_MS,
   STRESS_THRESHOLDS,
 } from './constants';
@@ -31,10 +31,11 @@ export type StressMetrics = Pick<
   'stress' | 'stressDayCount' | 'stressHeartRate' | 'stressIntervals'
 >;
 
-/** Empty while the baseline is learning. */
+/** The points with a stress of `minStress` or more. Empty while the baseline is learning. */
 export function listStressPoints(
   day: DaySummary,
   heartRate: DailyMetrics['stressHeartRate'],
+  minStress = 0,
 ): StressPoint[] {
   const still = day.stillHeartRates.find(
     ({source}) => source === heartRate?.source,
@@ -43,10 +44,23 @@ export function listStressPoints(
     return [];
   }
   const {mean, standardDeviation} = heartRate.baseline;
-  return still.bpms.map((bpm, index) => ({
-    timeMs: day.startMs + still.bucketIndexes[index] * STRESS_BUCKET_MS,
-    stress: convertZToScore((bpm - mean) / standardDeviation),
-  }));
+  const {bpms, bucketIndexes} = still;
+  // Scores are rounded, so one reaches `minStress` from half a point below it.
+  const minZScore =
+    minStress > 0
+      ? (minStress - 0.5 - SCORE_MIDPOINT) / SCORE_POINTS_PER_DEVIATION
+      : -Infinity;
+  const points: StressPoint[] = [];
+  for (let index = 0, count = bpms.length; index < count; index++) {
+    const zScore = (bpms[index] - mean) / standardDeviation;
+    if (zScore >= minZScore) {
+      points.push({
+        timeMs: day.startMs + bucketIndexes[index] * STRESS_BUCKET_MS,
+        stress: convertZToScore(zScore),
+      });
+    }
+  }
+  return points;
 }
 
 function findIntervalsFrom(
@@ -71,18 +85,13 @@ function findIntervalsFrom(
 export function findStressIntervals(
   points: readonly StressPoint[],
 ): StressInterval[] {
-  const raisedPoints = points.filter(
-    point => point.stress >= STRESS_THRESHOLDS.raised,
-  );
-  const highIntervals = findIntervalsFrom(raisedPoints, STRESS_THRESHOLDS.high);
-  return findIntervalsFrom(raisedPoints, STRESS_THRESHOLDS.raised).map(
-    interval => ({
-      ...interval,
-      level: highIntervals.some(high => getOverlapMs(high, interval) > 0)
-        ? 'high'
-        : 'raised',
-    }),
-  );
+  const highIntervals = findIntervalsFrom(points, STRESS_THRESHOLDS.high);
+  return findIntervalsFrom(points, STRESS_THRESHOLDS.raised).map(interval => ({
+    ...interval,
+    level: highIntervals.some(high => getOverlapMs(high, interval) > 0)
+      ? 'high'
+      : 'raised',
+  }));
 }
 
 export class StressScorer {
@@ -91,15 +100,19 @@ export class StressScorer {
   private readonly squaredDeviationSums = new SeriesWindows();
 
   addDay(dayIndex: number, day: DaySummary): void {
-    for (const {source, bpms} of day.stillHeartRates) {
+    for (const {
+      source,
+      bpms,
+      mean,
+      squaredDeviationSum,
+    } of day.stillHeartRates) {
       if (bpms.length >= MIN_STRESS_BUCKET_COUNT) {
-        const mean = getMean(bpms);
         this.means.addValue(source, dayIndex, mean);
         this.bucketCounts.addValue(source, dayIndex, bpms.length);
         this.squaredDeviationSums.addValue(
           source,
           dayIndex,
-          getSquaredDeviationSum(bpms, mean),
+          squaredDeviationSum,
         );
       }
     }
@@ -140,7 +153,9 @@ export class StressScorer {
       stressDayCount: dayMeans.length,
       stressHeartRate,
       stressIntervals: day
-        ? findStressIntervals(listStressPoints(day, stressHeartRate))
+        ? findStressIntervals(
+            listStressPoints(day, stressHeartRate, STRESS_THRESHOLDS.raised),
+          )
         : [],
     };
   }
@@ -149,7 +164,7 @@ export class StressScorer {
   private poolBuckets(
     source: string,
     dayIndex: number,
-    dayMeans: readonly number[],
+    dayMeans: ArrayLike<number>,
     status: Baseline['status'],
   ): Baseline {
     const counts = this.bucketCounts.listValues(source, dayIndex);
@@ -160,13 +175,14 @@ export class StressScorer {
     let sampleCount = 0;
     let mean = 0;
     let squaredDeviationSum = 0;
-    for (let index = 0; index < counts.length; index++) {
+    for (let index = 0, dayCount = counts.length; index < dayCount; index++) {
+      const count = counts[index];
       const difference = dayMeans[index] - mean;
-      const dayShare = counts[index] / (sampleCount + counts[index]);
+      const meanShift = (difference * count) / (sampleCount + count);
       squaredDeviationSum +=
-        deviationSums[index] + difference * difference * sampleCount * dayShare;
-      mean += difference * dayShare;
-      sampleCount += counts[index];
+        deviationSums[index] + difference * meanShift * sampleCount;
+      mean += meanShift;
+      sampleCount += count;
     }
     const standardDeviation = getStandardDeviation(
       {mean, squaredDeviationSum, sampleCount},

@@ -1,6 +1,4 @@
 import maxBy from 'lodash/maxBy';
-import sortedIndexBy from 'lodash/sortedIndexBy';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import {SPORTS, type Sport} from '../../models/healthRecords';
 import type {LocalDate} from '../../models/localDate';
 import {addDays} from '../time/localDate';
@@ -13,13 +11,51 @@ interface Dated {
   date: LocalDate;
 }
 
-const getDate = ({date}: Dated): LocalDate => date;
+/** A binary search, several times faster on Hermes than lodash's `sortedIndexBy`. */
+function countWorkouts(
+  oldestFirst: readonly Dated[],
+  date: LocalDate,
+  isDateIncluded: boolean,
+): number {
+  let low = 0;
+  let high = oldestFirst.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const middleDate = oldestFirst[middle].date;
+    if (middleDate < date || (isDateIncluded && middleDate === date)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
 
 export function countWorkoutsBefore(
   oldestFirst: readonly Dated[],
   date: LocalDate,
 ): number {
-  return sortedIndexBy(oldestFirst, {date}, getDate);
+  return countWorkouts(oldestFirst, date, false);
+}
+
+/** The index range of `selectWorkoutWindow`; `endIndex` is exclusive. */
+export function findWorkoutWindow(
+  oldestFirst: readonly Dated[],
+  endDate: LocalDate,
+  dayCount: number,
+): {startIndex: number; endIndex: number} {
+  const endIndex = countWorkouts(oldestFirst, endDate, true);
+  const firstIndexInDays = countWorkoutsBefore(
+    oldestFirst,
+    addDays(endDate, 1 - dayCount),
+  );
+  return {
+    startIndex: Math.min(
+      firstIndexInDays,
+      Math.max(0, endIndex - MIN_BASELINE_WORKOUT_COUNT),
+    ),
+    endIndex,
+  };
 }
 
 /** The workouts of the `dayCount` days ending on `endDate`, reaching further back to hold 10. */
@@ -28,14 +64,10 @@ export function selectWorkoutWindow<Workout extends Dated>(
   endDate: LocalDate,
   dayCount = BASELINE_WINDOW_DAY_COUNT,
 ): Workout[] {
-  const endIndex = sortedLastIndexBy<Dated>(
+  const {startIndex, endIndex} = findWorkoutWindow(
     oldestFirst,
-    {date: endDate},
-    getDate,
-  );
-  const startIndex = Math.min(
-    countWorkoutsBefore(oldestFirst, addDays(endDate, 1 - dayCount)),
-    Math.max(0, endIndex - MIN_BASELINE_WORKOUT_COUNT),
+    endDate,
+    dayCount,
   );
   return oldestFirst.slice(startIndex, endIndex);
 }

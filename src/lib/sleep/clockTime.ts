@@ -11,7 +11,7 @@ export function getClockDistanceMin(
 }
 
 /** The median around the clock, which is cut at its widest gap. `minutesOfDay` is not empty. */
-export function getClockMedian(minutesOfDay: readonly number[]): number {
+export function getClockMedian(minutesOfDay: ArrayLike<number>): number {
   const minutes = new Float64Array(minutesOfDay).sort();
   const count = minutes.length;
   let cutIndex = 0;

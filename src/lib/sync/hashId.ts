@@ -1,15 +1,17 @@
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-const GOLDEN_RATIO_MULTIPLIER = 0x9e3779b1;
+// Primes below 2^21, so that a product with a 32-bit value is exact without the slower `Math.imul`.
+const LOW_MULTIPLIER = 65_599;
+const HIGH_MULTIPLIER = 1_000_003;
 
-/** A 52-bit hash of a record id: 8 stored bytes in place of a 36-character UUID. It is part of the stored format. */
+/**
+ * A 52-bit hash of a record id: 8 stored bytes in place of a 36-character
+ * UUID. It is part of the stored format.
+ */
 export function hashId(id: string): number {
-  const {imul} = Math;
-  let low = FNV_OFFSET_BASIS;
-  let high = 0;
-  for (let index = 0; index < id.length; index++) {
-    low = imul(low ^ id.charCodeAt(index), FNV_PRIME);
-    high = imul(high ^ (high >>> 15) ^ low, GOLDEN_RATIO_MULTIPLIER);
+  let low = 1;
+  let high = 1;
+  for (let index = 0, count = id.length; index < count; index++) {
+    low = (low * LOW_MULTIPLIER + id.charCodeAt(index)) | 0;
+    high = ((high ^ (low >>> 11)) * HIGH_MULTIPLIER) | 0;
   }
   return (high >>> 12) * 2 ** 32 + (low >>> 0);
 }

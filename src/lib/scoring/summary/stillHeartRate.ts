@@ -1,5 +1,6 @@
 import type {Sample, StillHeartRate} from '../../../models/daySummary';
 import type {TimeInterval} from '../../../models/healthRecords';
+import {getMean, getSquaredDeviationSum} from '../baseline';
 import {STRESS_BUCKET_MS} from '../constants';
 import {splitBySource} from './samples';
 
@@ -37,11 +38,8 @@ export function summarizeStillHeartRates(
 ): StillHeartRate[] {
   const excludedBuckets = findExcludedBuckets(day, excludedIntervals);
   return splitBySource(sortedSamples).flatMap(samples => {
-    const still: StillHeartRate = {
-      source: samples[0].source,
-      bucketIndexes: [],
-      bpms: [],
-    };
+    const bucketIndexes: number[] = [];
+    const bpms: number[] = [];
     let index = 0;
     while (index < samples.length) {
       const firstIndex = index;
@@ -54,10 +52,21 @@ export function summarizeStillHeartRates(
         sum += samples[index++].value;
       }
       if (!excludedBuckets.has(bucketIndex)) {
-        still.bucketIndexes.push(bucketIndex);
-        still.bpms.push(Math.round((10 * sum) / (index - firstIndex)) / 10);
+        bucketIndexes.push(bucketIndex);
+        bpms.push(Math.round((10 * sum) / (index - firstIndex)) / 10);
       }
     }
-    return still.bpms.length > 0 ? [still] : [];
+    const mean = getMean(bpms);
+    return bpms.length === 0
+      ? []
+      : [
+          {
+            source: samples[0].source,
+            bucketIndexes,
+            bpms,
+            mean,
+            squaredDeviationSum: getSquaredDeviationSum(bpms, mean),
+          },
+        ];
   });
 }
