@@ -1,10 +1,10 @@
 import {encode as encodePng} from 'fast-png';
+import {writeTerrariumPixel} from '../../../common/geometry/terrarium';
 import {TERRAIN_TILE_SIZE} from '../../../common/schemas/mapTiles';
 import type {TileLayer} from '../mapStore/tileLayer';
 
 export const NO_ELEVATION = -32768;
 export const SAMPLES_PER_METER = 2;
-const TERRARIUM_OFFSET_M = 32768;
 
 /** One sample for the centre of each pixel, in row order, in units of 1 / `SAMPLES_PER_METER` metres. */
 export const terrainLayer: TileLayer<{samples: Int16Array}, Int16Array> = {
@@ -45,10 +45,7 @@ export function encodeTerrainTiles(tiles: Int16Array[]): Uint8Array {
   fillGaps(samples);
   const pixels = new Uint8Array(3 * samples.length);
   samples.forEach((sample, index) => {
-    const value = (sample / SAMPLES_PER_METER + TERRARIUM_OFFSET_M) * 256;
-    pixels[3 * index] = value >> 16;
-    pixels[3 * index + 1] = value >> 8;
-    pixels[3 * index + 2] = value;
+    writeTerrariumPixel(pixels, 3 * index, sample / SAMPLES_PER_METER);
   });
   return encodePng({
     width: TERRAIN_TILE_SIZE,

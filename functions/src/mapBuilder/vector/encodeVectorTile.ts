@@ -9,8 +9,11 @@ import {DETAIL_ZOOM, LANDCOVER_FILTERS, type VectorStyle} from './vectorRules';
 
 export const VECTOR_TILE_EXTENT = 4096;
 /** Up to `DETAIL_ZOOM`, the smallest buildings are left out of a tile that would exceed this size. */
-const TARGET_TILE_BYTES = 190_000;
+const TARGET_TILE_BYTES = 170_000;
 const BYTES_PER_BUILDING_VERTEX = 2.7;
+/** In square tile units: about two pixels each way. */
+const MIN_OVERVIEW_AREA = 256;
+const POLYGON_TYPE = 3;
 const LANDCOVER_PRECEDENCE = Object.keys(LANDCOVER_FILTERS);
 
 export type TileFeature = LegacyFeature & {tags: VectorStyle};
@@ -87,11 +90,19 @@ function selectLargestBuildings(
   return buildings.filter(building => selected.has(building));
 }
 
+function isVisible(feature: TileFeature, zoom: number): boolean {
+  const isTinyPolygon =
+    zoom < DETAIL_ZOOM &&
+    feature.type === POLYGON_TYPE &&
+    getRingArea(getOuterRing(feature)) < MIN_OVERVIEW_AREA;
+  return feature.tags.minZoom <= zoom && !isTinyPolygon;
+}
+
 export function encodeVectorTile(
   features: TileFeature[],
   zoom: number,
 ): Uint8Array {
-  const visibleFeatures = features.filter(({tags}) => tags.minZoom <= zoom);
+  const visibleFeatures = features.filter(feature => isVisible(feature, zoom));
   if (zoom > DETAIL_ZOOM) {
     return encodeFeatures(visibleFeatures, zoom);
   }

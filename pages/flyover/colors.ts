@@ -1,0 +1,58 @@
+const DAY_COLORS = {
+  sky: '#3E9BF0',
+  horizon: '#D7ECFA',
+  haze: '#CFE3F0',
+  land: '#C9D8A2',
+  urban: '#D9D5C5',
+  farmland: '#DCDFA8',
+  grass: '#B9D78E',
+  rock: '#C9C3B6',
+  wood: '#6FAE6B',
+  park: '#A3D584',
+  water: '#63B4EA',
+  building: '#FBF3E8',
+  street: '#FFFFFF',
+  majorRoad: '#FFE9B0',
+  path: 'rgba(250, 244, 214, 0.65)',
+  rail: '#A9A8A6',
+  shadow: 'rgba(16, 48, 62, 0.85)',
+  highlight: 'rgba(255, 250, 214, 0.6)',
+  label: '#14181F',
+  labelBackground: 'rgba(255, 255, 255, 0.88)',
+  route: '#FF5A1F',
+  routeCasing: '#FFFFFF',
+  mark: '#14181F',
+  start: '#12B886',
+};
+
+export type FlyoverColors = typeof DAY_COLORS;
+
+const DUSK_COLORS: FlyoverColors = {
+  sky: '#101C4A',
+  horizon: '#F0946A',
+  haze: '#5B5478',
+  land: '#34474A',
+  urban: '#3A4152',
+  farmland: '#3E4C4B',
+  grass: '#34524A',
+  rock: '#585A6B',
+  wood: '#21463F',
+  park: '#2C5848',
+  water: '#2B69A3',
+  building: '#7A8099',
+  street: '#858CA3',
+  majorRoad: '#D9B074',
+  path: 'rgba(150, 175, 170, 0.4)',
+  rail: '#555B6D',
+  shadow: 'rgba(3, 7, 24, 0.9)',
+  highlight: 'rgba(255, 176, 128, 0.4)',
+  label: '#FFFFFF',
+  labelBackground: 'rgba(23, 23, 23, 0.8)',
+  route: '#FF7A3D',
+  routeCasing: '#FFF1E6',
+  mark: '#14181F',
+  start: '#12B886',
+};
+
+/** The route is orange, the one hue that stands out from water, woods and sky alike. */
+export const FLYOVER_COLORS = {light: DAY_COLORS, dark: DUSK_COLORS};
