@@ -73,6 +73,7 @@ async function navigateLoop(page: Page): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'draw',
+    options: {days: 30},
     async run(page, capture) {
       await openDrawScreen(page);
       for (const point of DRAW_TAP_POINTS) {
@@ -122,6 +123,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'navigate',
+    options: {days: 45},
     async run(page, capture) {
       await navigateLoop(page);
       await walkRoute(page, 0, 1_400);

@@ -215,6 +215,16 @@ describe('leaving the planned order', () => {
     expect(statusAlertTypes).toEqual(['routeReached', 'arrived']);
   });
 
+  test('a jump back to the start of a loop does not finish it', () => {
+    const fixes = [
+      ...simulateFixes(createPositions([0, 0], [200, 0])),
+      createFix(LOOP[0], 70_000),
+    ];
+    expect(replayFixes(createPath(LOOP), fixes).statusAlertTypes).toEqual([
+      'routeReached',
+    ]);
+  });
+
   test('ten minutes at rest on the start line of a loop do not finish it', () => {
     const fixes = addGpsError(createFixes(...repeat(600, [0, 0])), {
       biasM: 10,

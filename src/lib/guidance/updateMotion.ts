@@ -35,7 +35,8 @@ export function updateMotion(
   }
   const displacementM = getDistanceM(motion.anchor, fix);
   const intervalMs = timeMs - motion.lastFixTimeMs;
-  if (intervalMs > MAX_FIX_INTERVAL_MS) {
+  // A negative interval means that the phone's clock was set back.
+  if (intervalMs < 0 || intervalMs > MAX_FIX_INTERVAL_MS) {
     return {
       motion: {...motion, anchor: fix, lastFixTimeMs: timeMs, courseDeg: null},
       stepM: Math.max(

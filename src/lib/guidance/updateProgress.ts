@@ -24,6 +24,8 @@ const MAX_ALIGNED_ANGLE_DEG = 110;
 const REVERSAL_DISTANCE_M = 40;
 /** The user must follow a part of the path that is out of reach for this distance before progress jumps to it. */
 const SHORTCUT_CONFIRMATION_M = 80;
+/** One fix counts for at most this much of it, so that a GPS jump or an outage confirms nothing. */
+const MAX_SHORTCUT_STEP_M = 25;
 
 export interface Observation {
   position: Position;
@@ -77,12 +79,14 @@ function findAlignedMatch(
   path: GuidancePath,
   startM: number,
   {position, courseDeg, radiusM}: Observation,
+  isInRange: (distanceAlongM: number) => boolean = () => true,
 ): Projection | null {
   return findFirstProjection(
     path,
     position,
     {startM, radiusM},
     projection =>
+      isInRange(projection.distanceAlongM) &&
       getCourseErrorDeg(projection, courseDeg) <= MAX_ALIGNED_ANGLE_DEG,
   );
 }
@@ -145,16 +149,24 @@ export function updateProgress(
     );
   }
 
+  const rejoin = findAlignedMatch(
+    path,
+    startM,
+    observation,
+    distanceAlongM =>
+      Math.abs(distanceAlongM - progress.distanceAlongM) <= reachM,
+  );
+  if (rejoin) {
+    return createMatchedUpdate(createProgress(rejoin.distanceAlongM));
+  }
+
   const shortcut = findAlignedMatch(path, startM, observation);
+  const followedM = Math.min(stepM, MAX_SHORTCUT_STEP_M);
   const shortcutDistanceM = Math.max(
     0,
-    progress.shortcutDistanceM + (shortcut ? stepM : -stepM),
+    progress.shortcutDistanceM + (shortcut ? followedM : -followedM),
   );
-  if (
-    shortcut &&
-    (Math.abs(shortcut.distanceAlongM - progress.distanceAlongM) <= reachM ||
-      shortcutDistanceM > SHORTCUT_CONFIRMATION_M)
-  ) {
+  if (shortcut && shortcutDistanceM > SHORTCUT_CONFIRMATION_M) {
     return createMatchedUpdate(createProgress(shortcut.distanceAlongM));
   }
   return {

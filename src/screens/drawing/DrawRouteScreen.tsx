@@ -16,6 +16,7 @@ import {FLOATING_SHADOW} from '../../constants/layout';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {useUserPosition} from '../../hooks/useUserPosition';
 import {isDraftClosed, type RouteDraft} from '../../lib/drawing/routeDraft';
+import type {RootScreenProps} from '../../navigation/routeParams';
 import type {MapViewHandle} from '../../services/mapView';
 import {selectRouteDraft} from '../../store/routeDraft/routeDraftSelectors';
 import {
@@ -44,26 +45,30 @@ function DraftPanel({draft}: {draft: RouteDraft}): ReactElement {
   const failedSegment = draft.segments.find(
     segment => segment.type === 'failed',
   );
-  if (!draft.start) {
-    return (
-      <MapPanel>
-        <DrawingIntro />
-      </MapPanel>
-    );
-  }
   return (
     <MapPanel>
-      <DraftStats />
-      {failedSegment ? (
-        <SnapFailureNotice failure={failedSegment.failure} />
-      ) : (
-        <DraftActions />
-      )}
+      {/* Both contents have this height, because a change of padding shifts the map under the finger. */}
+      <View className="min-h-[118px] justify-between gap-3">
+        {draft.start ? (
+          <>
+            <DraftStats />
+            {failedSegment ? (
+              <SnapFailureNotice failure={failedSegment.failure} />
+            ) : (
+              <DraftActions />
+            )}
+          </>
+        ) : (
+          <DrawingIntro />
+        )}
+      </View>
     </MapPanel>
   );
 }
 
-export function DrawRouteScreen(): ReactElement {
+export function DrawRouteScreen({
+  route: {params},
+}: RootScreenProps<'DrawRoute'>): ReactElement {
   const {t} = useTranslation('drawing');
   const dispatch = useAppDispatch();
   const draft = useAppSelector(selectRouteDraft);
@@ -101,6 +106,7 @@ export function DrawRouteScreen(): ReactElement {
           <DrawingMap
             mapRef={mapRef}
             padding={padding}
+            requestedCenter={params?.center}
             userPosition={position}
             isFreehandEnabled={isFreehandEnabled}
           />

@@ -19,6 +19,7 @@ import {COURSE_PUCK, MANEUVER_DOT} from './components/guidanceMarkers';
 
 /** Only the chunk that holds the user changes with each fix, so a long line does not cross to the map every second. */
 const CHUNK_VERTEX_COUNT = 200;
+const COMPLETED_ALPHA_HEX = '99';
 const FINISH_PIN = <IconPin icon={Flag} size={30} />;
 
 function createLiveMarkers({
@@ -35,7 +36,7 @@ function createLiveMarkers({
       content: MANEUVER_DOT,
     });
   }
-  if (position) {
+  if (position && status !== 'arrived') {
     markers.push(
       courseDeg === null
         ? createPositionMarker(position)
@@ -56,7 +57,7 @@ export function useGuidanceLayers(
   display: GuidanceDisplay,
 ): MapLayers {
   const {positions, distancesM, lengthM} = path;
-  const completedColor = MAP_COLORS[useMapColorScheme()].label;
+  const completedColor = `${MAP_COLORS[useMapColorScheme()].label}${COMPLETED_ALPHA_HEX}`;
   const route = useRouteLayers(positions, {hasEndpoints: false});
   const [casing, line] = route.polylines;
 

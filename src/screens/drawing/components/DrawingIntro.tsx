@@ -5,11 +5,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {routeSportSchema} from '../../../../common/schemas/routing';
-import {IconBadge} from '../../../components/IconBadge';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {draftSportChanged} from '../../../store/routeDraft/routeDraftSlice';
+import {useTheme} from '../../../themes/ThemeProvider';
 
 const HINTS = [
   {key: 'tap', icon: Pointer},
@@ -20,6 +20,7 @@ const HINTS = [
 /** Shown until the first point, after which the sport is fixed: it decides which paths a segment may use. */
 export function DrawingIntro(): ReactElement {
   const {t} = useTranslation(['drawing', 'common']);
+  const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const sport = useAppSelector(state => state.routeDraft.sport);
   return (
@@ -34,9 +35,9 @@ export function DrawingIntro(): ReactElement {
         onChange={value => dispatch(draftSportChanged(value))}
       />
       <View className="flex-row flex-wrap gap-2">
-        {HINTS.map(({key, icon}) => (
-          <View key={key} className="grow basis-[4.75rem] items-center gap-1.5">
-            <IconBadge icon={icon} />
+        {HINTS.map(({key, icon: Icon}) => (
+          <View key={key} className="grow basis-[4.75rem] items-center gap-1">
+            <Icon size={18} color={colors.accent} />
             <Text variant="caption" tone="muted" className="text-center">
               {t(`hints.${key}`)}
             </Text>

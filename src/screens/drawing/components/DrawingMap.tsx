@@ -30,6 +30,8 @@ export const DRAWING_ZOOM = 15;
 interface DrawingMapProps {
   mapRef: RefObject<MapViewHandle | null>;
   padding: Required<Insets>;
+  /** Where a new draft starts out, in place of the user's position. */
+  requestedCenter?: Position;
   userPosition: Position | null;
   /** False leaves one-finger drags to the map. */
   isFreehandEnabled: boolean;
@@ -38,6 +40,7 @@ interface DrawingMapProps {
 export function DrawingMap({
   mapRef,
   padding,
+  requestedCenter,
   userPosition,
   isFreehandEnabled,
 }: DrawingMapProps): ReactElement {
@@ -46,7 +49,7 @@ export function DrawingMap({
   const {polylines, markers} = useDraftLayers();
   const draftStart = useAppSelector(state => state.routeDraft.start);
   const draftPositions = useAppSelector(selectRouteDraftPositions);
-  const initialCenter = draftStart ?? userPosition;
+  const initialCenter = draftStart ?? requestedCenter ?? userPosition;
   const [initialCamera] = useState<MapCamera>(
     initialCenter ? {center: initialCenter, zoom: DRAWING_ZOOM} : WORLD_CAMERA,
   );

@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
-import type {Insets} from 'react-native';
+import {useWindowDimensions, type Insets} from 'react-native';
 import {getBounds} from '../../../../common/geometry/bounds';
 import type {RouteSport} from '../../../../common/schemas/routing';
 import {ThemedMap} from '../../../components/map/ThemedMap';
@@ -14,7 +14,10 @@ const FOLLOW_ZOOMS: Record<RouteSport, number> = {
   ride: 16,
 };
 
-/** `follow` keeps the user centred and their course upward; `free` leaves the camera where the user put it. */
+/** Extra top padding, as a share of the window's height: it moves the user down, so that more of the way ahead shows. */
+const LOOK_AHEAD_RATIO = 0.14;
+
+/** `follow` keeps the user in view and their course upward; `free` leaves the camera where the user put it. */
 export type CameraMode = 'follow' | 'overview' | 'free';
 
 interface GuidanceMapProps {
@@ -40,6 +43,11 @@ export function GuidanceMap({
   const isOverview =
     cameraMode === 'overview' || status === 'arrived' || !position;
 
+  const lookAheadPt = Math.round(
+    useWindowDimensions().height * LOOK_AHEAD_RATIO,
+  );
+  const top = padding.top + (isOverview ? 0 : lookAheadPt);
+
   useEffect(() => {
     if (isReady && position && cameraMode === 'follow' && !isOverview) {
       mapRef.current?.moveCamera({
@@ -55,7 +63,7 @@ export function GuidanceMap({
     cameraMode,
     isOverview,
     path.sport,
-    padding.top,
+    top,
     padding.bottom,
   ]);
 
@@ -63,7 +71,7 @@ export function GuidanceMap({
     <ThemedMap
       ref={mapRef}
       {...layers}
-      padding={padding}
+      padding={{...padding, top}}
       fittedBounds={isOverview ? bounds : null}
       onReady={() => setIsReady(true)}
       onUserPan={onUserPan}

@@ -25,6 +25,9 @@ export function ProgressPanel({
   const {t} = useTranslation('guidance');
   const {formatNearbyDistance, formatTime} = useFormatter();
   const {nowMs, utcOffsetMin} = useAppSelector(selectClock);
+  const fixTimeMs = useAppSelector(
+    state => state.guidance.lastFix?.timeMs ?? 0,
+  );
   const durationS = display.remainingDurationS;
   return (
     <MapPanel>
@@ -52,7 +55,10 @@ export function ProgressPanel({
                 value:
                   durationS === null
                     ? MISSING_VALUE
-                    : formatTime(nowMs + durationS * SECOND_MS, utcOffsetMin),
+                    : formatTime(
+                        Math.max(nowMs, fixTimeMs) + durationS * SECOND_MS,
+                        utcOffsetMin,
+                      ),
               },
             ]}
             label={t(isLoop ? 'stats.returnTime' : 'stats.arrivalTime')}
