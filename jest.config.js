@@ -87,7 +87,7 @@ module.exports = {
   projects: [
     createNodeProject(
       'logic',
-      ['src', 'common', 'functions/src', 'dev', 'test'],
+      ['src', 'common', 'functions/src', 'pages', 'dev', 'test'],
       {
         testPathIgnorePatterns: [
           '<rootDir>/src/native/',
