@@ -2,6 +2,8 @@ import once from 'lodash/once';
 import type {RecapScript} from '../../src/lib/recap/recapScript';
 import {
   createRecapTimeline,
+  RECAP_HEIGHT,
+  RECAP_WIDTH,
   type RecapTimeline,
   type SceneInterval,
 } from '../../src/lib/recap/recapTimeline';
@@ -97,7 +99,7 @@ function getFigureState(
   };
 }
 
-/** Draws the frame at `timeS`. The result depends on the arguments alone, so playback, seeking and export agree. */
+/** Fills the canvas with the frame at `timeS`. The result depends on the arguments alone, so playback, seeking and export agree. */
 export function drawFrame(
   context: Context,
   script: RecapScript,
@@ -108,6 +110,14 @@ export function drawFrame(
   const {figure} = script;
   const figureState = getFigureState(script, timeline, timeS);
 
+  context.setTransform(
+    context.canvas.width / RECAP_WIDTH,
+    0,
+    0,
+    context.canvas.height / RECAP_HEIGHT,
+    0,
+    0,
+  );
   context.drawImage(getBackground(), 0, 0);
   drawHeader(context, script);
   if (figure.type === 'route') {

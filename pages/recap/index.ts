@@ -78,6 +78,15 @@ function handleCommand(command: RecapCommand): void {
   }
 }
 
+/** Playback draws at the screen's resolution, which is sharper and cheaper than scaling full frames down. */
+function resizeCanvas(): void {
+  context.canvas.width = Math.ceil(window.innerWidth * window.devicePixelRatio);
+  context.canvas.height = Math.ceil(
+    window.innerHeight * window.devicePixelRatio,
+  );
+  loaded?.player.redraw();
+}
+
 async function startPage(): Promise<void> {
   document.body.style.background = COLORS.night;
   Object.assign(context.canvas.style, {
@@ -86,6 +95,8 @@ async function startPage(): Promise<void> {
     height: '100%',
   });
   document.body.append(context.canvas);
+  window.addEventListener('resize', resizeCanvas);
+  resizeCanvas();
   await Promise.all([loadFonts(), loadLogo()]);
   sendEvent({type: 'ready'});
 }

@@ -13,6 +13,8 @@ export interface Player {
   pause(): void;
   /** Pauses at `timeS`, limited to the video's duration. */
   seek(timeS: number): void;
+  /** Draws the current frame again, after a resize has cleared the canvas. */
+  redraw(): void;
 }
 
 export function createPlayer(
@@ -53,5 +55,10 @@ export function createPlayer(
     advance();
   }
 
-  return {play, pause: () => seek(currentTimeS), seek};
+  return {
+    play,
+    pause: () => seek(currentTimeS),
+    seek,
+    redraw: () => drawFrame(context, script, currentTimeS),
+  };
 }

@@ -12,6 +12,8 @@ import type {RecapRoutePoint} from './recapScript';
 
 export const PRIVACY_RADIUS_M = 200;
 const SAMPLE_COUNT = 600;
+/** A route that skirts a hidden area leaves specks, which are dropped. */
+const MIN_LINE_SAMPLE_COUNT = 10;
 /** A route with less relief than this does not use the figure's full height. */
 const FULL_RELIEF_M = 120;
 const MAX_ASPECT_RATIO = 1.3;
@@ -73,7 +75,7 @@ export function listVisibleLines(
       lines.push(line);
     }
   }
-  return lines;
+  return lines.filter(({length}) => length >= MIN_LINE_SAMPLE_COUNT);
 }
 
 /** Centres and scales `lines`, which must not be empty, on their own extent. */

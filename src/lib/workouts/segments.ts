@@ -5,7 +5,9 @@ import {interpolateSeries} from './sortedSeries';
 import type {TrackSeries, WorkoutTimeline} from './workoutTimeline';
 
 /** A shorter remainder joins the split before it. */
-const MINIMUM_SPLIT_M = 10;
+const MINIMUM_SPLIT_M = 100;
+/** A split that is short by no more than this counts as whole. */
+const SPLIT_TOLERANCE_M = 10;
 /** A shorter remainder after the last lap mark is the time taken to stop the watch. */
 const MINIMUM_FINAL_LAP_S = 10;
 const MINIMUM_BAR_RATIO = 0.12;
@@ -124,7 +126,7 @@ export function isFullLength(
   distanceM: number | null,
   splitM: number,
 ): boolean {
-  return (distanceM ?? 0) >= splitM - MINIMUM_SPLIT_M;
+  return (distanceM ?? 0) >= splitM - SPLIT_TOLERANCE_M;
 }
 
 /** The index of the fastest segment that is at least `minimumDistanceM` long, or -1. */

@@ -51,11 +51,12 @@ function PersonalBestTile({best}: {best: PersonalBest}): ReactElement {
           <QuantityText
             quantity={formatter.formatBestValue(best, result.value)}
           />
-          {distanceM !== undefined && (
-            <Text variant="caption" tone="muted">
-              {toText(formatter.formatPace(distanceM / result.value, sport))}
-            </Text>
-          )}
+          {distanceM !== undefined &&
+            distanceM !== formatter.units.long.lengthM && (
+              <Text variant="caption" tone="muted">
+                {toText(formatter.formatPace(distanceM / result.value, sport))}
+              </Text>
+            )}
         </View>
       ) : (
         <PremiumChip />

@@ -13,6 +13,7 @@ import {AnalysisCard} from './components/AnalysisCard';
 import {EffortCard} from './components/EffortCard';
 import {SummaryCard} from './components/SummaryCard';
 import {TrackImportCard} from './components/TrackImportCard';
+import {WorkoutBestsCard} from './components/WorkoutBestsCard';
 import {WorkoutNotes} from './components/WorkoutNotes';
 import {WorkoutPlaceholder} from './components/WorkoutPlaceholder';
 import {useWorkout} from './useWorkout';
@@ -43,6 +44,7 @@ export function WorkoutDetailScreen({
       {record.isTrackConsentRequired && (
         <TrackImportCard workoutId={summary.id} />
       )}
+      {workout.bests.length > 0 && <WorkoutBestsCard bests={workout.bests} />}
       <EffortCard
         summary={summary}
         zones={workout.zones}

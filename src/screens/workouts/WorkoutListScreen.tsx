@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {ErrorState} from '../../components/states/ErrorState';
 import {HealthAccessState} from '../../components/states/HealthAccessState';
@@ -12,6 +14,8 @@ import {TabScreen} from '../../components/TabScreen';
 import {SPORT_ICONS} from '../../constants/sportIcons';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useHealthAccess} from '../../hooks/useHealthAccess';
+import {useScreenInsets} from '../../hooks/useScreenInsets';
+import type {WorkoutsStackParams} from '../../navigation/stacks/WorkoutsStack';
 import {useListWorkoutSummariesQuery} from '../../store/health/healthApi';
 import {WorkoutList} from './components/WorkoutList';
 
@@ -44,9 +48,10 @@ function EmptyState(): ReactElement {
   );
 }
 
-export function WorkoutListScreen(): ReactElement {
+export function WorkoutListScreen({
+  navigation,
+}: NativeStackScreenProps<WorkoutsStackParams, 'WorkoutList'>): ReactElement {
   const {t} = useTranslation('workouts');
-  const navigation = useNavigation();
   const {
     data: summaries,
     error,
@@ -55,12 +60,10 @@ export function WorkoutListScreen(): ReactElement {
   const isImporting = useAppSelector(
     state => state.healthSync.importProgress !== null,
   );
+  const {tabBarBottom} = useScreenInsets();
   const hasWorkouts = summaries !== undefined && summaries.length > 0;
 
-  function renderContent(): ReactElement {
-    if (hasWorkouts) {
-      return <WorkoutList summaries={summaries} />;
-    }
+  function renderState(): ReactElement {
     if (error) {
       return <ErrorState error={error} onRetry={refetch} />;
     }
@@ -79,20 +82,23 @@ export function WorkoutListScreen(): ReactElement {
     <TabScreen
       title={t('title')}
       subtitle={hasWorkouts ? t('count', {count: summaries.length}) : undefined}
-      isScrollable={!hasWorkouts}
+      isScrollable={false}
       trailing={
         <IconButton
           icon={Trophy}
           accessibilityLabel={t('bests.title')}
-          onPress={() =>
-            navigation.navigate('Tabs', {
-              screen: 'WorkoutsTab',
-              params: {screen: 'PersonalBests'},
-            })
-          }
+          onPress={() => navigation.navigate('PersonalBests')}
         />
       }>
-      {renderContent()}
+      {hasWorkouts ? (
+        <WorkoutList summaries={summaries} />
+      ) : (
+        <ScrollView showsVerticalScrollIndicator={false}>
+          <View className="gap-2.5" style={{paddingBottom: tabBarBottom}}>
+            {renderState()}
+          </View>
+        </ScrollView>
+      )}
     </TabScreen>
   );
 }

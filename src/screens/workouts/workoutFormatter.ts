@@ -6,7 +6,6 @@ import type {Formatter} from '../../lib/format/createFormatter';
 import {
   formatInteger,
   formatStopwatch,
-  toText,
   type Quantity,
 } from '../../lib/format/quantity';
 import {getDayPeriod} from '../../lib/workouts/dayPeriod';
@@ -31,7 +30,7 @@ export interface WorkoutFormatter extends Formatter {
   ): string;
   formatSportDistance(distanceM: number, sport: Sport): Quantity;
   formatBpm(bpm: number | null): Quantity;
-  formatElevationChange(changeM: number): string;
+  formatElevationChange(changeM: number): Quantity;
   formatEffortComparison(comparison: BaselineComparison, sport: Sport): string;
   formatBestName(best: PersonalBest): string;
   formatBestValue(best: PersonalBest, value: number): Quantity;
@@ -59,7 +58,8 @@ export function createWorkoutFormatter(
     formatBpm: bpm => formatInteger(bpm, t('bpm')),
     formatElevationChange(changeM) {
       const isRise = Math.round(changeM / formatter.units.short.lengthM) > 0;
-      return `${isRise ? '+' : ''}${toText(formatter.formatElevation(changeM))}`;
+      const [{value, unit}] = formatter.formatElevation(changeM);
+      return [{value: isRise ? `+${value}` : value, unit}];
     },
     formatEffortComparison({value, baseline}, sport) {
       const percent =

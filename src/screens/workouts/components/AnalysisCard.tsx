@@ -4,14 +4,14 @@ import {View} from 'react-native';
 import {Card, CardHeader} from '../../../components/Card';
 import {ToggleChip} from '../../../components/Chip';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {Text} from '../../../components/Text';
 import {formatStopwatch, toText} from '../../../lib/format/quantity';
 import type {Segment} from '../../../lib/workouts/segments';
+import type {SegmentType} from '../segmentColumns';
 import {useProfileSeries, type ProfileSeries} from '../useProfileSeries';
 import type {AnalyzedWorkout} from '../useWorkout';
 import {useWorkoutFormatter} from '../workoutFormatter';
 import {ProfileChart} from './ProfileChart';
-import {SegmentTable, type SegmentType} from './SegmentTable';
+import {SegmentTable} from './SegmentTable';
 
 const SEGMENT_TYPES: SegmentType[] = ['splits', 'laps', 'lengths'];
 
@@ -36,7 +36,8 @@ export function AnalysisCard({
   const types = SEGMENT_TYPES.filter(
     candidate => segmentsByType[candidate].length > 0,
   );
-  const type = requestedType ?? types.at(0);
+  const type =
+    types.find(candidate => candidate === requestedType) ?? types.at(0);
   const series =
     allSeries.find(candidate => candidate.field === requestedField) ??
     allSeries.at(0);
@@ -47,16 +48,18 @@ export function AnalysisCard({
 
   function getSubtitle(): string | undefined {
     if (type && selectedSegment && selectedIndex !== null) {
-      const {durationS, speedMps} = selectedSegment;
-      const pace =
-        speedMps === null
-          ? []
-          : [toText(formatter.formatPace(speedMps, record.sport))];
-      return [
-        t(`segments.names.${type}`, {number: selectedIndex + 1}),
-        formatStopwatch(durationS),
-        ...pace,
-      ].join(' · ');
+      const {durationS, distanceM} = selectedSegment;
+      const name = t(`segments.names.${type}`, {number: selectedIndex + 1});
+      const duration = formatStopwatch(durationS);
+      return distanceM === null
+        ? `${name} · ${duration}`
+        : t('segments.selection', {
+            name,
+            duration,
+            distance: toText(
+              formatter.formatSportDistance(distanceM, record.sport),
+            ),
+          });
     }
     if (type === 'lengths') {
       return t('segments.poolLengths', {
@@ -76,8 +79,7 @@ export function AnalysisCard({
   if (title === undefined) {
     return null;
   }
-  const {long} = formatter.units;
-  const paceUnit = formatter.formatPace(1, record.sport)[0].unit;
+
   return (
     <Card>
       <CardHeader
@@ -103,42 +105,28 @@ export function AnalysisCard({
           highlightedSegment={selectedSegment}
         />
       )}
-      {type && (
-        <View>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            {type === 'splits' && (
-              <Text variant="micro" tone="muted">
-                {t(
-                  record.sport === 'ride'
-                    ? 'segments.speedColumns'
-                    : 'segments.paceColumns',
-                  {distanceUnit: long.symbol, paceUnit},
-                )}
-              </Text>
-            )}
-            {types.length > 1 && (
-              <View className="ml-auto flex-row gap-1.5">
-                {types.map(option => (
-                  <ToggleChip
-                    key={option}
-                    label={t(`segments.${option}`)}
-                    isSelected={option === type}
-                    onPress={() => selectType(option)}
-                  />
-                ))}
-              </View>
-            )}
-          </View>
-          <SegmentTable
-            key={type}
-            type={type}
-            segments={segmentsByType[type]}
-            sport={record.sport}
-            splitM={analysis.splitM}
-            selectedIndex={selectedIndex}
-            onSelect={setSelectedIndex}
-          />
+      {types.length > 1 && (
+        <View className="-my-2 flex-row gap-1.5">
+          {types.map(option => (
+            <ToggleChip
+              key={option}
+              label={t(`segments.${option}`)}
+              isSelected={option === type}
+              onPress={() => selectType(option)}
+            />
+          ))}
         </View>
+      )}
+      {type && (
+        <SegmentTable
+          key={type}
+          type={type}
+          segments={segmentsByType[type]}
+          sport={record.sport}
+          splitM={analysis.splitM}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+        />
       )}
     </Card>
   );

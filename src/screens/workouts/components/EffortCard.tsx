@@ -125,9 +125,7 @@ export function EffortCard({
         </View>
       </View>
       <ZoneBars zones={zones} zoneDurationsS={zoneDurationsS} />
-      <Touchable
-        onPress={openHeartRateSettings}
-        className="-my-3 min-h-11 justify-center">
+      <Touchable onPress={openHeartRateSettings} hitSlop={13}>
         <Text variant="caption" tone="muted">
           {t(
             isMaximumObserved

@@ -10,12 +10,12 @@ import {
 import {formatStopwatch, toText} from '../../../lib/format/quantity';
 import type {Segment} from '../../../lib/workouts/segments';
 import type {WorkoutProfile} from '../../../lib/workouts/workoutProfile';
-import {useTheme} from '../../../themes/ThemeProvider';
+
 import type {ProfileSeries} from '../useProfileSeries';
 import {useWorkoutFormatter} from '../workoutFormatter';
 
 const CHART_HEIGHT = 150;
-const X_TICK_COUNT = 4;
+const X_TICK_COUNT = 3;
 
 interface ProfileChartProps {
   profile: WorkoutProfile;
@@ -29,7 +29,7 @@ export function ProfileChart({
   highlightedSegment,
 }: ProfileChartProps): ReactElement {
   const {t} = useTranslation('workouts');
-  const {colors} = useTheme();
+
   const formatter = useWorkoutFormatter();
   const isByDistance = axis === 'distance';
   const endX = samples[samples.length - 1].x;
@@ -61,8 +61,8 @@ export function ProfileChart({
         y={0}
         height={yScale.range()[0]}
         rx={6}
-        fill={colors.accent}
-        opacity={0.18}
+        fill={series.color}
+        opacity={0.2}
       />
     );
   }

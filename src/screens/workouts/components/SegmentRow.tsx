@@ -4,17 +4,55 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {toText, type Quantity} from '../../../lib/format/quantity';
 import {ROUTE_COLOR} from '../../../themes/dataColors';
 import {useTheme} from '../../../themes/ThemeProvider';
 
 export const SEGMENT_ROW_HEIGHT = 44;
 
+const LABEL_COLUMN_CLASS = 'min-w-[1.75rem]';
+const VALUE_COLUMN_CLASS = 'min-w-[2.5rem]';
+const DETAIL_COLUMN_CLASS = 'min-w-[2rem] text-right';
+
+interface SegmentHeaderProps {
+  label: string;
+  value: string;
+  details: string[];
+}
+
+/** Names the columns of `SegmentRow`. Screen readers hear the units in each row instead. */
+export function SegmentHeader({
+  label,
+  value,
+  details,
+}: SegmentHeaderProps): ReactElement {
+  return (
+    <View aria-hidden className="flex-row gap-x-1.5 pb-1">
+      <Text variant="micro" tone="muted" className={LABEL_COLUMN_CLASS}>
+        {label}
+      </Text>
+      <Text variant="micro" tone="muted" className="flex-1">
+        {value}
+      </Text>
+      {details.map(detail => (
+        <Text
+          key={detail}
+          variant="micro"
+          tone="muted"
+          className={DETAIL_COLUMN_CLASS}>
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 interface SegmentRowProps {
   accessibilityName: string;
   label: string;
-  value: string;
+  value: Quantity;
   /** Right-aligned columns after the bar. */
-  details: string[];
+  details: Quantity[];
   /** The bar's length, 0 to 1. */
   ratio: number;
   isFastest: boolean;
@@ -38,27 +76,26 @@ export function SegmentRow({
     <Touchable
       aria-label={[
         accessibilityName,
-        value,
-        ...details,
+        ...[value, ...details].map(toText),
         ...(isFastest ? [t('segments.fastest')] : []),
       ].join(', ')}
       aria-selected={isSelected}
       onPress={onPress}
       style={{minHeight: SEGMENT_ROW_HEIGHT}}
-      className={`-mx-2 flex-row flex-wrap content-center items-center gap-x-2 rounded-inner px-2 ${isSelected ? 'bg-accent-tint' : ''}`}>
-      <Text variant="caption" tone="muted" className="min-w-[1.875rem]">
+      className={`-mx-2 flex-row flex-wrap content-center items-center gap-x-1.5 rounded-inner px-2 ${isSelected ? 'bg-accent-tint' : ''}`}>
+      <Text variant="caption" tone="muted" className={LABEL_COLUMN_CLASS}>
         {label}
       </Text>
-      <Text variant="label" className="min-w-[2.5rem]">
-        {value}
+      <Text variant="label" className={VALUE_COLUMN_CLASS}>
+        {value[0].value}
       </Text>
-      <View className="min-w-10 flex-1 flex-row items-center gap-1 pr-4">
+      <View className="flex-1 flex-row items-center gap-1 overflow-hidden pr-5">
         <View
           className="h-2 rounded-full"
           style={{
             width: `${ratio * 100}%`,
             backgroundColor: ROUTE_COLOR,
-            opacity: isSelected ? 1 : 0.38,
+            opacity: isSelected ? 1 : 0.42,
           }}
         />
         {isFastest && (
@@ -67,13 +104,13 @@ export function SegmentRow({
           </View>
         )}
       </View>
-      {details.map((detail, index) => (
+      {details.map(([detail], index) => (
         <Text
           key={index}
           variant="caption"
           tone="muted"
-          className="min-w-[3.125rem] text-right">
-          {detail}
+          className={DETAIL_COLUMN_CLASS}>
+          {detail.value}
         </Text>
       ))}
     </Touchable>

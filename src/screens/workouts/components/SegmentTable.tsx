@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
-import {formatStopwatch, toText} from '../../../lib/format/quantity';
+
 import {
   findFastestSegmentIndex,
   getBarRatios,
@@ -14,14 +14,13 @@ import {
   type Segment,
 } from '../../../lib/workouts/segments';
 import type {Sport} from '../../../models/healthRecords';
+import {listSegmentColumns, type SegmentType} from '../segmentColumns';
 import {useWorkoutFormatter} from '../workoutFormatter';
-import {SEGMENT_ROW_HEIGHT, SegmentRow} from './SegmentRow';
+import {SEGMENT_ROW_HEIGHT, SegmentHeader, SegmentRow} from './SegmentRow';
 
 /** The screen height that the header, the chart and the pager take. */
 const RESERVED_HEIGHT = 340;
 const PAGE_SIZE_RANGE = {min: 5, max: 12};
-
-export type SegmentType = 'splits' | 'laps' | 'lengths';
 
 interface SegmentTableProps {
   type: SegmentType;
@@ -63,7 +62,13 @@ export function SegmentTable({
     segments.length > 1
       ? findFastestSegmentIndex(segments, type === 'splits' ? splitM : 0)
       : -1;
-  const hasHeartRate = segments.some(segment => segment.averageBpm !== null);
+  const [mainColumn, ...detailColumns] = listSegmentColumns(
+    type,
+    segments,
+    sport,
+    formatter,
+    t,
+  );
 
   function formatLabel({startM, distanceM}: Segment, index: number): string {
     if (type !== 'splits') {
@@ -76,27 +81,17 @@ export function SegmentTable({
     )[0].value;
   }
 
-  function listDetails({
-    distanceM,
-    speedMps,
-    elevationChangeM,
-    averageBpm,
-  }: Segment): string[] {
-    const details: string[] = [];
-    if (type === 'splits' && elevationChangeM !== null) {
-      details.push(formatter.formatElevationChange(elevationChangeM));
-    } else if (type === 'laps' && distanceM !== null) {
-      details.push(toText(formatter.formatSportDistance(distanceM, sport)));
-    } else if (type === 'lengths' && speedMps !== null) {
-      details.push(toText(formatter.formatPace(speedMps, sport)));
-    }
-    return hasHeartRate
-      ? [...details, toText(formatter.formatBpm(averageBpm))]
-      : details;
-  }
-
   return (
     <View className="-mb-2">
+      <SegmentHeader
+        label={
+          type === 'splits'
+            ? formatter.units.long.symbol
+            : t('segments.numberHeader')
+        }
+        value={mainColumn.header}
+        details={detailColumns.map(column => column.header)}
+      />
       {pageSegments.map((segment, offset) => {
         const index = firstIndex + offset;
         return (
@@ -104,12 +99,8 @@ export function SegmentTable({
             key={index}
             accessibilityName={t(`segments.names.${type}`, {number: index + 1})}
             label={formatLabel(segment, index)}
-            value={
-              type === 'splits'
-                ? formatter.formatPace(segment.speedMps ?? 0, sport)[0].value
-                : formatStopwatch(segment.durationS)
-            }
-            details={listDetails(segment)}
+            value={mainColumn.format(segment)}
+            details={detailColumns.map(column => column.format(segment))}
             ratio={ratios[index]}
             isFastest={index === fastestIndex}
             isSelected={index === selectedIndex}

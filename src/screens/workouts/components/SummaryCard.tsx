@@ -10,18 +10,14 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
 import {IconBadge} from '../../../components/IconBadge';
-import {MetricLink} from '../../../components/MetricLink';
 import {MetricValue} from '../../../components/MetricValue';
 import {Text} from '../../../components/Text';
 import {SPORT_ICONS} from '../../../constants/sportIcons';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {usePremiumGate} from '../../../hooks/usePremiumGate';
 import {FREE_FLYOVER_DAY_COUNT} from '../../../lib/entitlement/featureAccess';
-import {toText} from '../../../lib/format/quantity';
-import {isFlyoverFree} from '../../../lib/workouts/flyoverAccess';
 import type {PersonalBest, WorkoutSummary} from '../../../models/workout';
-import {selectToday} from '../../../store/clock/clockSlice';
-import {selectFeatureAccess} from '../../../store/entitlement/entitlementSelectors';
+import {selectIsFlyoverUnlocked} from '../../../store/flyover/flyoverSelectors';
 import {SPORT_COLORS} from '../sportColors';
 import {useWorkoutFormatter} from '../workoutFormatter';
 import {StatisticRow} from './StatisticRow';
@@ -35,10 +31,8 @@ function WorkoutActions({
   const {t} = useTranslation('workouts');
   const navigation = useNavigation();
   const requirePremium = usePremiumGate();
-  const isFlyoverUnlocked = useAppSelector(
-    state =>
-      selectFeatureAccess(state).olderFlyovers ||
-      isFlyoverFree(date, selectToday(state)),
+  const isFlyoverUnlocked = useAppSelector(state =>
+    selectIsFlyoverUnlocked(state, date),
   );
   const hasTrack = overviewPolyline !== null;
   const openFlyover = (): void => navigation.navigate('Flyover', {workoutId});
@@ -75,25 +69,6 @@ function WorkoutActions({
   );
 }
 
-function PersonalBestBadges({bests}: {bests: PersonalBest[]}): ReactElement {
-  const formatter = useWorkoutFormatter();
-  return (
-    <MetricLink metricKey="personalBest" className="flex-row flex-wrap gap-1.5">
-      {bests.map(
-        best =>
-          best.result && (
-            <Chip
-              key={best.category}
-              tone="warning"
-              icon={Trophy}
-              label={`${formatter.formatBestName(best)} · ${toText(formatter.formatBestValue(best, best.result.value))}`}
-            />
-          ),
-      )}
-    </MetricLink>
-  );
-}
-
 export function SummaryCard({
   summary,
   bests,
@@ -101,8 +76,8 @@ export function SummaryCard({
   summary: WorkoutSummary;
   bests: PersonalBest[];
 }): ReactElement {
-  const [mainStatistic, ...otherStatistics] =
-    useWorkoutFormatter().listStatistics(summary);
+  const formatter = useWorkoutFormatter();
+  const [mainStatistic, ...otherStatistics] = formatter.listStatistics(summary);
   return (
     <Card>
       {summary.overviewPolyline !== null && (
@@ -117,12 +92,20 @@ export function SummaryCard({
           metricKey={mainStatistic.metricKey}
           quantity={mainStatistic.quantity}
         />
-        <IconBadge icon={SPORT_ICONS[summary.sport]} size={44} />
+        {bests.length > 0 ? (
+          <Chip
+            tone="warning"
+            icon={Trophy}
+            label={formatter.formatBestName(bests[0])}
+          />
+        ) : (
+          <IconBadge icon={SPORT_ICONS[summary.sport]} size={44} />
+        )}
       </View>
       {otherStatistics.length > 0 && (
         <StatisticRow statistics={otherStatistics} />
       )}
-      {bests.length > 0 && <PersonalBestBadges bests={bests} />}
+
       <WorkoutActions summary={summary} />
     </Card>
   );

@@ -5,6 +5,7 @@ import {Text} from '../../../components/Text';
 import {formatStopwatch, toText} from '../../../lib/format/quantity';
 import {getSourceName} from '../../../lib/sources/getSourceName';
 import {SECOND_MS} from '../../../lib/time/durations';
+import {getDurationMs} from '../../../lib/time/intervals';
 import type {AnalyzedWorkout} from '../useWorkout';
 import {useWorkoutFormatter} from '../workoutFormatter';
 
@@ -21,7 +22,7 @@ export function WorkoutNotes({
   const {t} = useTranslation('workouts');
   const formatter = useWorkoutFormatter();
   const {sport, distanceM, movingDurationS} = summary;
-  const elapsedS = (summary.endMs - summary.startMs) / SECOND_MS;
+  const elapsedS = getDurationMs(summary) / SECOND_MS;
   const trackM = track?.distancesM[track.distancesM.length - 1];
   const formatDistance = (valueM: number): string =>
     toText(formatter.formatSportDistance(valueM, sport));

@@ -30,19 +30,17 @@ export function ZoneBars({zones, zoneDurationsS}: ZoneBarsProps): ReactElement {
   return (
     <MetricLink metricKey="heartRateZones" hitSlop={0} className="gap-1.5">
       {zoneDurationsS.map((durationS, zoneIndex) => (
-        <View
-          key={zoneIndex}
-          className="flex-row flex-wrap items-center gap-x-2">
+        <View key={zoneIndex} className="flex-row items-center gap-x-2">
           <Text
             variant="captionStrong"
             className="min-w-[1.25rem]"
             aria-label={t('zones.name', {zone: zoneIndex + 1})}>
             {t('zones.shortName', {zone: zoneIndex + 1})}
           </Text>
-          <Text variant="caption" tone="muted" className="min-w-[4rem]">
+          <Text variant="caption" tone="muted" className="min-w-[3.25rem]">
             {formatRange(zoneIndex)}
           </Text>
-          <View className="h-2.5 min-w-14 flex-1 overflow-hidden rounded-full bg-screen">
+          <View className="h-2.5 flex-1 overflow-hidden rounded-full bg-screen">
             <View
               className="h-full rounded-full"
               style={{
