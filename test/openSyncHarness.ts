@@ -25,7 +25,7 @@ export interface SyncHarness {
   listAllMetrics(): Promise<DailyMetrics[]>;
 }
 
-export async function openMemoryConnection(): Promise<SqlConnection> {
+async function openMemoryConnection(): Promise<SqlConnection> {
   return new SqlJsDriver(await initSqlJs()).open('health');
 }
 
