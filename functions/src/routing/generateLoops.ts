@@ -5,7 +5,8 @@ import {ServiceError} from '../serviceError';
 import {getNodePoint} from './graph/arcPoints';
 import {removeDeadEnds, type NodeSet} from './graph/components';
 import {roundCoordinate} from './graph/edgePoints';
-import {MAX_CONNECTOR_LENGTH_M} from './graph/findEdgesNear';
+import {findEdgesNear, MAX_CONNECTOR_LENGTH_M} from './graph/findEdgesNear';
+import {loadGraph} from './graph/loadGraph';
 import {splitEdge} from './graph/splitEdge';
 import {getRegionAt, loadRoutingArea} from './loadRoutingArea';
 import type {Loop} from './loops/evaluateLoop';
@@ -32,19 +33,21 @@ function findLoops(
   options: GenerateLoopsRequest['options'],
 ): Loop[] {
   const loops = searchLoops(search);
-  const optionResults = [
-    ...(options?.includeLandmarks
-      ? [searchLandmarkLoops(search, poiIndex)]
-      : []),
-    ...(options?.includeViewpoint
-      ? [searchViewpointLoops(search, poiIndex, component)]
-      : []),
-  ];
-  const candidates = selectCandidates(
-    search,
-    [...loops, ...optionResults.flatMap(result => result.loops)],
-    optionResults.map(result => result.requirement),
-  );
+  const landmarkLoops = options?.includeLandmarks
+    ? searchLandmarkLoops(search, poiIndex, loops)
+    : [];
+  const viewpointLoops = options?.includeViewpoint
+    ? searchViewpointLoops(
+        search,
+        poiIndex,
+        [...landmarkLoops, ...loops],
+        component,
+      )
+    : [];
+  const candidates = selectCandidates(search, loops, [
+    landmarkLoops,
+    viewpointLoops,
+  ]);
   if (candidates.length > 0) {
     return candidates;
   }
@@ -56,19 +59,27 @@ export function generateLoops(
   store: MapStore,
   {start, sport, targetDistanceM, options}: GenerateLoopsRequest,
 ): {candidates: Path[]} {
+  const region = getRegionAt(store, start);
+  // Checked on the nearest tiles alone, so that a start at sea does not load a whole ride's area.
+  if (
+    findEdgesNear(
+      loadGraph(region, start, MAX_CONNECTOR_LENGTH_M, sport),
+      start,
+    ).length === 0
+  ) {
+    throw new ServiceError(
+      'not-found',
+      `No path for sport=${sport} lies within ${MAX_CONNECTOR_LENGTH_M} m of start`,
+    );
+  }
   const radiusM =
     SEARCH_RADIUS_RATIO * targetDistanceM + MAX_CONNECTOR_LENGTH_M;
-  const {graph, poiIndex} = loadRoutingArea(
-    getRegionAt(store, start),
-    start,
-    radiusM,
-    sport,
-  );
+  const {graph, poiIndex} = loadRoutingArea(region, start, radiusM, sport);
   const entry = findStart(graph, start, targetDistanceM);
   if (!entry) {
     throw new ServiceError(
       'not-found',
-      `No path for sport=${sport} lies within ${MAX_CONNECTOR_LENGTH_M} m of start`,
+      `No path for sport=${sport} leads from start and back to it`,
     );
   }
 

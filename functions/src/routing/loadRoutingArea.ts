@@ -5,6 +5,7 @@ import type {RouteSport} from '../../../common/schemas/routing';
 import type {MapRegion, MapStore} from '../mapStore/mapStore';
 import {findPois} from '../poi/poiLayer';
 import {ServiceError} from '../serviceError';
+import {MAX_CONNECTOR_LENGTH_M} from './graph/findEdgesNear';
 import {loadGraph} from './graph/loadGraph';
 import type {RoadGraph} from './graph/roadGraph';
 import {PoiIndex} from './path/poiIndex';
@@ -15,7 +16,12 @@ export interface RoutingArea {
 }
 
 export function getRegionAt(store: MapStore, position: Position): MapRegion {
-  const region = store.findRegion(position);
+  // A region's bounds end at its outermost path, which a position just beyond them can still join.
+  const region =
+    store.findRegion(position) ??
+    store
+      .findRegions(padBounds(getBounds([position]), MAX_CONNECTOR_LENGTH_M))
+      .at(0);
   if (!region) {
     throw new ServiceError(
       'out-of-range',

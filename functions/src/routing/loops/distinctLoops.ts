@@ -6,6 +6,9 @@ import type {LoopProblem} from './loopSearch';
 /** No two candidates share more than this ratio of either one's length. */
 export const MAX_SHARED_RATIO = 0.68;
 
+/** Fewer candidates than this give the app too little choice. */
+export const MIN_CANDIDATE_COUNT = 12;
+
 function addToEachMember(
   lengthsM: Float64Array,
   memberMask: number,

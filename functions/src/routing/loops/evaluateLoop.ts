@@ -6,7 +6,7 @@ import {getScore, type LoopMeasures} from './loopScore';
 import type {LoopSearch} from './loopSearch';
 import {sumSweptAreasM2} from './sweptArea';
 
-const SAMPLES_PER_WORK_UNIT = 2;
+const SAMPLES_PER_WORK_UNIT = 1.5;
 
 export interface Loop extends LoopMeasures {
   arcs: readonly number[];

@@ -15,58 +15,67 @@ import type {Loop} from './evaluateLoop';
 import {
   listLandmarkSeeds,
   listViewpointSeeds,
-  type EdgesByPoi,
+  type PoisByEdge,
 } from './listPoiSeeds';
 import {isExactCircuit} from './loopScore';
 import type {LoopSearch} from './loopSearch';
 import {reopenLoop} from './reopenLoop';
 import {closeLoops} from './searchLoops';
-import type {LoopPredicate} from './selectCandidates';
 
 /** For each option, beyond the work of the main search. */
-const WORK_LIMIT = 600_000;
+const WORK_LIMIT = 300_000;
 const MAX_ROUND_COUNT = 8;
 const PARENTS_PER_ROUND = 4;
 /** Each landmark, up to the limit, lowers the score of a Sights loop by this much. */
 const SCORE_PER_LANDMARK = 0.08;
 const MAX_REWARDED_LANDMARK_COUNT = 8;
 
-/** The loops found for an option of the request, and the test of whether a loop satisfies that option. */
-export interface OptionResult {
-  loops: Loop[];
-  requirement: LoopPredicate;
-}
+type LoopPredicate = (loop: Loop) => boolean;
 
-function findEdgesByPoi(
+function findPoisByEdge(
   graph: RoadGraph,
   nodes: NodeSet,
   poiIndex: PoiIndex,
   isIncluded: (poi: PointOfInterest) => boolean,
-): EdgesByPoi {
-  const edgesByPoi = new Map<PointOfInterest, number[]>();
+): PoisByEdge {
+  const poisByEdge = new Map<number, PointOfInterest[]>();
   for (let edge = 0; edge < graph.edgeCount; edge++) {
     if (isEdgeOpen(graph, edge) && containsEdge(graph, nodes, edge)) {
-      for (const {poi} of poiIndex
+      const pois = poiIndex
         .findEdgePois(edge)
-        .filter(passed => isIncluded(passed.poi))) {
-        edgesByPoi.set(poi, [...(edgesByPoi.get(poi) ?? []), edge]);
+        .map(({poi}) => poi)
+        .filter(isIncluded);
+      if (pois.length > 0) {
+        poisByEdge.set(edge, pois);
       }
     }
   }
-  return edgesByPoi;
+  return poisByEdge;
 }
 
-/** Closes `seeds`, then re-closes the best results that meet `requirement` until one is an exact circuit. */
+/** Closes `seeds`, then re-closes the best loops that meet `requirement` until one is an exact circuit. */
 function searchFromSeeds(
   search: LoopSearch,
-  seeds: OpenLoop[],
+  seeds: Iterator<OpenLoop>,
+  knownLoops: readonly Loop[],
   requirement: LoopPredicate,
 ): Loop[] {
   const workLimit = search.workCount + WORK_LIMIT;
-  let loops: Loop[] = [];
-  let openLoops = seeds;
+  let loops = sortBy(
+    [...knownLoops, ...closeLoops(search, seeds, workLimit)].filter(
+      requirement,
+    ),
+    'score',
+  );
   let attemptIndex = 0;
-  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+  for (
+    let round = 0;
+    round < MAX_ROUND_COUNT && !loops.some(isExactCircuit);
+    round++
+  ) {
+    const openLoops = loops
+      .slice(0, PARENTS_PER_ROUND)
+      .map(loop => reopenLoop(search.graph, loop, attemptIndex++));
     loops = sortBy(
       [
         ...loops,
@@ -76,12 +85,6 @@ function searchFromSeeds(
       ],
       'score',
     );
-    if (round > 0 && loops.some(isExactCircuit)) {
-      break;
-    }
-    openLoops = loops
-      .slice(0, PARENTS_PER_ROUND)
-      .map(loop => reopenLoop(search.graph, loop, attemptIndex++));
   }
   return loops;
 }
@@ -89,73 +92,61 @@ function searchFromSeeds(
 export function searchLandmarkLoops(
   search: LoopSearch,
   poiIndex: PoiIndex,
-): OptionResult {
-  const countLandmarks = (loop: Loop): number =>
-    poiIndex.getPassedLandmarks(loop.arcs).size;
-  const requirement: LoopPredicate = loop =>
-    countLandmarks(loop) >= MIN_LANDMARK_COUNT;
-  const edgesByLandmark = findEdgesByPoi(
-    search.graph,
-    search.nodes,
-    poiIndex,
-    isLandmark,
-  );
-  if (edgesByLandmark.size < MIN_LANDMARK_COUNT) {
-    return {loops: [], requirement};
-  }
+  knownLoops: readonly Loop[],
+): Loop[] {
+  const requirement: LoopPredicate = ({arcs}) =>
+    poiIndex.countLandmarks(arcs) >= MIN_LANDMARK_COUNT;
   const seeds = listLandmarkSeeds(
     search,
     poiIndex,
-    edgesByLandmark,
-    search.workCount + WORK_LIMIT,
+    findPoisByEdge(search.graph, search.nodes, poiIndex, isLandmark),
   );
-  const loops = searchFromSeeds(search, seeds, requirement).map(loop => ({
+  return searchFromSeeds(search, seeds, knownLoops, requirement).map(loop => ({
     ...loop,
     score:
       loop.score -
       SCORE_PER_LANDMARK *
-        Math.min(MAX_REWARDED_LANDMARK_COUNT, countLandmarks(loop)),
+        Math.min(
+          MAX_REWARDED_LANDMARK_COUNT,
+          poiIndex.countLandmarks(loop.arcs),
+        ),
   }));
-  return {loops, requirement};
 }
 
 /** `component` still has its dead ends, since a viewpoint may lie on one. */
 export function searchViewpointLoops(
   search: LoopSearch,
   poiIndex: PoiIndex,
+  knownLoops: readonly Loop[],
   component: NodeSet,
-): OptionResult {
+): Loop[] {
   const {graph, startNode} = search;
   const requirement: LoopPredicate = ({arcs}) =>
     arcs.some(arc =>
       poiIndex.getEdgePois(getEdge(arc)).some(({poi}) => isViewpoint(poi)),
     );
-  const edgesByViewpoint = findEdgesByPoi(
+  const viewpointsByEdge = findPoisByEdge(
     graph,
     component,
     poiIndex,
     isViewpoint,
   );
-  const viewpointArcs = [...edgesByViewpoint.values()]
-    .flat()
-    .map(getForwardArc);
-  const keptNodes = new Set([
-    startNode,
-    ...viewpointArcs.flatMap(arc => [
-      getArcTail(graph, arc),
-      graph.arcHeads[arc],
-    ]),
-  ]);
+  const viewpointNodes = [...viewpointsByEdge.keys()]
+    .map(getForwardArc)
+    .flatMap(arc => [getArcTail(graph, arc), graph.arcHeads[arc]]);
   const viewpointSearch = {
     ...search,
-    nodes: removeDeadEnds(graph, component, keptNodes),
-  };
-  return {
-    loops: searchFromSeeds(
-      viewpointSearch,
-      listViewpointSeeds(viewpointSearch, edgesByViewpoint),
-      requirement,
+    nodes: removeDeadEnds(
+      graph,
+      component,
+      new Set([startNode, ...viewpointNodes]),
     ),
-    requirement,
   };
+  const seeds = listViewpointSeeds(viewpointSearch, viewpointsByEdge);
+  return searchFromSeeds(
+    viewpointSearch,
+    seeds.values(),
+    knownLoops,
+    requirement,
+  );
 }

@@ -1,17 +1,25 @@
 import sortBy from 'lodash/sortBy';
 import {getGroundLengthsM} from '../path/createPath';
-import {DistinctLoops, MAX_SHARED_RATIO} from './distinctLoops';
+import {
+  DistinctLoops,
+  MAX_SHARED_RATIO,
+  MIN_CANDIDATE_COUNT,
+} from './distinctLoops';
 import type {Loop} from './evaluateLoop';
 import {isCircuit, isWithinTolerance} from './loopScore';
 import type {LoopProblem} from './loopSearch';
 
 /** Loops that differ this much are taken before closer variants, which spreads the candidates out. */
 const PREFERRED_SHARED_RATIO = 0.4;
+/** Variety outweighs score only among loops this close to the best one. */
+const VARIETY_SCORE_MARGIN = 0.7;
 const RESERVED_COUNT = 4;
 /** A little above the share at which the app labels a loop as off-road or as a cycleway loop. */
 const MIN_GROUND_RATIO = 0.32;
 
-export type LoopPredicate = (loop: Loop) => boolean;
+function rankLoops(loops: readonly Loop[]): Loop[] {
+  return sortBy(loops.filter(isWithinTolerance), 'score');
+}
 
 function followsSpecialGround({graph}: LoopProblem, loop: Loop): boolean {
   const {offRoadM, cyclewayM} = getGroundLengthsM(graph, loop.arcs);
@@ -22,28 +30,30 @@ function followsSpecialGround({graph}: LoopProblem, loop: Loop): boolean {
 }
 
 /**
- * Distinct loops within tolerance, best first. Loops that meet one of `requirements` have reserved slots
- * and precede the rest; loops on the sport's special ground have reserved slots.
+ * Distinct loops within tolerance, best first. The loops for each option of the request have reserved
+ * slots and precede the rest; loops on the sport's special ground have reserved slots.
  */
 export function selectCandidates(
   problem: LoopProblem,
-  allLoops: readonly Loop[],
-  requirements: readonly LoopPredicate[],
+  generalLoops: readonly Loop[],
+  loopsByOption: readonly Loop[][],
 ): Loop[] {
-  const loops = sortBy(allLoops.filter(isWithinTolerance), 'score');
+  const loops = rankLoops(generalLoops);
   const circuits = loops.filter(isCircuit);
   const distinct = new DistinctLoops(problem);
-  const loopsByRequirement = requirements.map(requirement =>
-    loops.filter(requirement),
-  );
-  // One loop for each requirement comes first, so that none is crowded out by similar loops of another.
-  loopsByRequirement.forEach(matches =>
+  const rankedLoopsByOption = loopsByOption.map(rankLoops);
+  // One loop for each option comes first, so that none is crowded out by similar loops of another.
+  rankedLoopsByOption.forEach(matches =>
     distinct.addLoops(matches, MAX_SHARED_RATIO, 1),
   );
-  loopsByRequirement.forEach(matches =>
-    distinct.addLoops(matches, MAX_SHARED_RATIO, RESERVED_COUNT - 1),
+  rankedLoopsByOption.forEach(matches =>
+    distinct.addLoops(
+      matches.filter(isCircuit),
+      MAX_SHARED_RATIO,
+      RESERVED_COUNT - 1,
+    ),
   );
-  const requiredLoops = new Set(distinct.loops);
+  const optionLoops = new Set(distinct.loops);
 
   distinct.addLoops(loops, MAX_SHARED_RATIO, 1);
   distinct.addLoops(
@@ -51,7 +61,18 @@ export function selectCandidates(
     PREFERRED_SHARED_RATIO,
     RESERVED_COUNT,
   );
-  distinct.addLoops(circuits, PREFERRED_SHARED_RATIO);
-  distinct.addLoops(loops, MAX_SHARED_RATIO);
-  return sortBy(distinct.loops, [loop => !requiredLoops.has(loop), 'score']);
+  distinct.addLoops(
+    circuits.filter(
+      loop => loop.score <= circuits[0].score + VARIETY_SCORE_MARGIN,
+    ),
+    PREFERRED_SHARED_RATIO,
+  );
+  distinct.addLoops(circuits, MAX_SHARED_RATIO);
+  // Loops with a shared stem only make up for a shortage of circuits.
+  distinct.addLoops(
+    loops,
+    MAX_SHARED_RATIO,
+    MIN_CANDIDATE_COUNT - distinct.loops.length,
+  );
+  return sortBy(distinct.loops, [loop => !optionLoops.has(loop), 'score']);
 }

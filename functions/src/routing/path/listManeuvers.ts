@@ -3,7 +3,7 @@ import {
   wrapAngleDeg,
 } from '../../../../common/geometry/bearing';
 import type {Maneuver} from '../../../../common/schemas/routing';
-import {getRoadClass, isStreet, RoadClass} from '../graph/edgeFlags';
+import {EdgeFlag, getRoadClass, isStreet, RoadClass} from '../graph/edgeFlags';
 import {BEARING_UNITS_PER_TURN} from '../graph/graphLayer';
 import {
   getArcTail,
@@ -42,6 +42,10 @@ function getTurnAngleDeg(
   );
 }
 
+function isRoundabout(graph: RoadGraph, arc: number): boolean {
+  return (graph.edgeFlags[getEdge(arc)] & EdgeFlag.roundabout) !== 0;
+}
+
 /** The other ways that someone who arrives on `fromArc` could take by mistake. */
 function listAlternativeArcs(
   graph: RoadGraph,
@@ -78,10 +82,17 @@ function getAnnouncedAngleDeg(
   if (toArc === getReverseArc(fromArc)) {
     return 180;
   }
+  const angleDeg = getTurnAngleDeg(graph, fromArc, toArc);
+  if (isRoundabout(graph, fromArc)) {
+    // The exits that the route passes go unannounced, so the one that it takes never does.
+    return isRoundabout(graph, toArc)
+      ? null
+      : Math.sign(angleDeg) *
+          Math.max(SLIGHT_TURN_ANGLE_DEG, Math.abs(angleDeg));
+  }
   const alternativeAnglesDeg = listAlternativeArcs(graph, fromArc, toArc).map(
     arc => getTurnAngleDeg(graph, fromArc, arc),
   );
-  const angleDeg = getTurnAngleDeg(graph, fromArc, toArc);
   if (Math.abs(angleDeg) >= MIN_TURN_ANGLE_DEG) {
     return alternativeAnglesDeg.length > 0 ? angleDeg : null;
   }

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import {getPathLengthM} from '../../../../common/geometry/distance';
 import type {PointOfInterest} from '../../../../common/schemas/pois';
 import type {Path} from '../../../../common/schemas/routing';
@@ -30,6 +31,11 @@ export function isViewpoint(poi: PointOfInterest): boolean {
 
 export function isLandmark(poi: PointOfInterest): boolean {
   return poi.isNotable && poi.category !== 'town';
+}
+
+/** One sight is often mapped twice under one name, as a bridge and as its outline. */
+function getPoiKey({category, name, id}: PointOfInterest): string {
+  return `${category}/${name ?? id}`;
 }
 
 /** Finds the notable points and viewpoints that edges pass. */
@@ -65,8 +71,19 @@ export class PoiIndex {
   }
 
   getPassedLandmarks(arcs: readonly number[]): Set<PointOfInterest> {
-    const passedPois = arcs.flatMap(arc => this.getEdgePois(getEdge(arc)));
-    return new Set(passedPois.map(({poi}) => poi).filter(isLandmark));
+    const landmarks = new Set<PointOfInterest>();
+    for (const arc of arcs) {
+      for (const {poi} of this.getEdgePois(getEdge(arc))) {
+        if (isLandmark(poi)) {
+          landmarks.add(poi);
+        }
+      }
+    }
+    return landmarks;
+  }
+
+  countLandmarks(arcs: readonly number[]): number {
+    return uniqBy([...this.getPassedLandmarks(arcs)], getPoiKey).length;
   }
 
   /** Each point once, at the distance where the path comes nearest to it. */
@@ -101,7 +118,13 @@ export class PoiIndex {
         ),
       };
     });
-    return sortBy(pois, 'distanceFromStartM');
+    return sortBy(
+      uniqBy(
+        sortBy(pois, poi => !poi.isNotable),
+        getPoiKey,
+      ),
+      'distanceFromStartM',
+    );
   }
 
   /** Not cached, for a scan of the whole graph. */

@@ -78,8 +78,8 @@ const SPORT_WEIGHTS: Record<RouteSport, SportWeights> = {
   },
   ride: {
     roadClassFactors: RIDE_FACTORS,
-    roughFactor: 1.7,
-    unpavedFactor: 1.5,
+    roughFactor: 2,
+    unpavedFactor: 1.9,
     costPerRiseM: 7,
     rightAngleTurnCost: 100,
   },

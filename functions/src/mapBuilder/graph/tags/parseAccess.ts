@@ -1,5 +1,6 @@
 import {BICYCLE_FLAGS, EdgeFlag} from '../../../routing/graph/edgeFlags';
 import type {OsmTags} from '../../osm/osmData';
+import {parseSurface} from './parseSurface';
 
 type TagValues = ReadonlySet<string | undefined>;
 
@@ -46,6 +47,7 @@ const NON_BICYCLE_HIGHWAYS: TagValues = new Set([
   'pedestrian',
   'bridleway',
 ]);
+const FIRM_UNPAVED_SURFACES: TagValues = new Set(['compacted', 'fine_gravel']);
 const ONE_WAY_VALUES: TagValues = new Set(['yes', 'true', '1']);
 
 /** The most specific of `values` decides. Undefined where none of them permits or denies. */
@@ -85,6 +87,14 @@ function allowsFoot(tags: OsmTags): boolean {
     : (getFootPermission(tags) ?? true);
 }
 
+/** A path without a known firm surface is a hiking trail more often than a way to ride. */
+function isFootpath(tags: OsmTags): boolean {
+  const isFirm =
+    (parseSurface(tags) & EdgeFlag.unpaved) === 0 ||
+    FIRM_UNPAVED_SURFACES.has(tags.surface);
+  return tags.highway === 'path' && (tags.foot === 'designated' || !isFirm);
+}
+
 function allowsBicycle(tags: OsmTags): boolean {
   if (
     tags.highway === 'steps' ||
@@ -96,7 +106,7 @@ function allowsBicycle(tags: OsmTags): boolean {
   const needsPermission =
     tags.motorroad === 'yes' ||
     NON_BICYCLE_HIGHWAYS.has(tags.highway) ||
-    (tags.highway === 'path' && tags.foot === 'designated');
+    isFootpath(tags);
   return needsPermission
     ? PERMITTING_VALUES.has(tags.bicycle)
     : (getBicyclePermission(tags) ?? true);
