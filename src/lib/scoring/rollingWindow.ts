@@ -2,12 +2,33 @@ import {BASELINE_WINDOW_DAY_COUNT} from './constants';
 
 const INITIAL_CAPACITY = 64;
 
+function insertValue(sortedValues: number[], value: number): void {
+  let index = sortedValues.length;
+  for (; index > 0 && sortedValues[index - 1] > value; index--) {
+    sortedValues[index] = sortedValues[index - 1];
+  }
+  sortedValues[index] = value;
+}
+
+/** `sortedValues` holds `value`, or is empty. */
+function removeValue(sortedValues: number[], value: number): void {
+  let carried = sortedValues.pop() ?? value;
+  for (let index = sortedValues.length - 1; carried !== value; index--) {
+    const next = sortedValues[index];
+    sortedValues[index] = carried;
+    carried = next;
+  }
+}
+
 /** The values of the `dayCount` days that end on a given day. Days only move forward. */
 export class RollingWindow {
   private readonly dayIndexes: number[] = [];
   // A typed array, because Hermes copies a slice of a plain one element by element.
   private values = new Float64Array(INITIAL_CAPACITY);
   private startIndex = 0;
+  /** The values from `sortedStartIndex` on, ascending, as of the last `listSortedValues`. */
+  private readonly sortedValues: number[] = [];
+  private sortedStartIndex = 0;
 
   constructor(private readonly dayCount = BASELINE_WINDOW_DAY_COUNT) {}
 
@@ -41,6 +62,19 @@ export class RollingWindow {
       endIndex,
     );
   }
+
+  /** Ascending; the caller must not change it. Updating the last order is much cheaper than a sort. */
+  listSortedValues(dayIndex: number): readonly number[] {
+    const {sortedValues, values} = this;
+    const count = this.countValues(dayIndex);
+    while (this.sortedStartIndex < this.startIndex) {
+      removeValue(sortedValues, values[this.sortedStartIndex++]);
+    }
+    while (sortedValues.length < count) {
+      insertValue(sortedValues, values[this.startIndex + sortedValues.length]);
+    }
+    return sortedValues;
+  }
 }
 
 /** A rolling window for each series of one metric. */
@@ -63,6 +97,10 @@ export class SeriesWindows {
     return (
       this.windowsByKey.get(key)?.listValues(dayIndex) ?? new Float64Array(0)
     );
+  }
+
+  listSortedValues(key: string, dayIndex: number): readonly number[] {
+    return this.windowsByKey.get(key)?.listSortedValues(dayIndex) ?? [];
   }
 
   /** The sample count of the fullest series. */

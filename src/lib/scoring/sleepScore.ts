@@ -9,7 +9,7 @@ import type {SleepPeriod} from '../../models/night';
 import {getClockDistanceMin, getClockMedian} from '../sleep/clockTime';
 import {DAY_MS, MINUTE_MS} from '../time/durations';
 import {getMinuteOfDay} from '../time/localDate';
-import {clampScore, getMedian, getSum} from './baseline';
+import {clampScore, getSortedMedian, getSum} from './baseline';
 import {
   MAX_EFFICIENCY_DROP,
   MAX_SCORE,
@@ -126,8 +126,8 @@ export class SleepScorer {
       };
     }
     const sleepNeed = this.getSleepNeed(source, dayIndex);
-    const medianEfficiency = getMedian(
-      this.efficiencies.listValues(source, dayIndex),
+    const medianEfficiency = getSortedMedian(
+      this.efficiencies.listSortedValues(source, dayIndex),
     );
     const factors =
       night &&
@@ -166,7 +166,9 @@ export class SleepScorer {
       MIN_SLEEP_NEED_NIGHT_COUNT;
     const windows = isLearned ? this.highRecoveryDurations : this.durations;
     return {
-      needMin: Math.round(getMedian(windows.listValues(source, dayIndex))),
+      needMin: Math.round(
+        getSortedMedian(windows.listSortedValues(source, dayIndex)),
+      ),
       isLearned,
     };
   }
@@ -186,7 +188,7 @@ export class SleepScorer {
   ): SleepScoreFactors {
     const shiftMin = getClockDistanceMin(
       getMidpointMinute(night),
-      getClockMedian(this.midpoints.listValues(night.source, dayIndex)),
+      getClockMedian(this.midpoints.listSortedValues(night.source, dayIndex)),
     );
     const {min, max} = MIDPOINT_SHIFT_RANGE_MIN;
     return {
@@ -206,7 +208,7 @@ export class SleepScorer {
     dayIndex: number,
     wakeDayIndex: number,
   ): number | null {
-    const minutes = this.getWakeTimes(wakeDayIndex).listValues(
+    const minutes = this.getWakeTimes(wakeDayIndex).listSortedValues(
       source,
       dayIndex,
     );

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import {
+  buildHeartRates,
   buildStillDay,
   buildWorkout,
   getTimeMs,
@@ -52,6 +53,19 @@ test.each([
   expect(
     scoreLastDay([...buildDays(14), buildStillDay(14, 70, bucketCount)]).stress,
   ).toBe(stress);
+});
+
+test('a date without a night has no buckets before 06:00', () => {
+  const heartRateSamples = buildHeartRates(
+    getTimeMs(0, 5),
+    13,
+    5 * MINUTE_MS,
+    50,
+  );
+
+  const [day] = summarizeRecords({...buildStillDay(0), heartRateSamples});
+
+  expect(day.stillHeartRates[0].bucketIndexes).toEqual([72]);
 });
 
 test('a day without step data has no stress', () => {

@@ -66,6 +66,7 @@ export class TrainingScorer {
   };
   private readonly effortsByDayIndex = new Map<number, number>();
   private readonly rollingEfforts = new RollingWindow();
+  private firstEffortDayIndex: number | null = null;
 
   /** `workouts` is the whole history, oldest first; those before `firstDate` have their effort. */
   constructor(
@@ -206,9 +207,13 @@ export class TrainingScorer {
   /** A week that begins before the first workout is missing, not zero. */
   private addRollingEffort(dayIndex: number): void {
     const firstDayIndex = dayIndex - ROLLING_EFFORT_DAY_COUNT;
+    this.firstEffortDayIndex ??=
+      this.effortWorkouts.length > 0
+        ? toDayIndex(this.effortWorkouts[0].date)
+        : null;
     if (
-      this.effortWorkouts.length === 0 ||
-      firstDayIndex < toDayIndex(this.effortWorkouts[0].date)
+      this.firstEffortDayIndex === null ||
+      firstDayIndex < this.firstEffortDayIndex
     ) {
       return;
     }

@@ -10,9 +10,8 @@ export function getClockDistanceMin(
   return Math.min(distanceMin, MINUTES_PER_DAY - distanceMin);
 }
 
-/** The median around the clock, which is cut at its widest gap. `minutesOfDay` is not empty. */
-export function getClockMedian(minutesOfDay: ArrayLike<number>): number {
-  const minutes = new Float64Array(minutesOfDay).sort();
+/** The median around the clock, which is cut at its widest gap. `minutes` is ascending and not empty. */
+export function getClockMedian(minutes: readonly number[]): number {
   const count = minutes.length;
   let cutIndex = 0;
   let widestGapMin = minutes[0] + MINUTES_PER_DAY - minutes[count - 1];

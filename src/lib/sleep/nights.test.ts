@@ -203,7 +203,7 @@ describe('sources', () => {
 
 describe('times around the clock', () => {
   test('the median crosses midnight', () => {
-    expect(getClockMedian([1420, 1430, 10, 20, 30])).toBe(10);
+    expect(getClockMedian([10, 20, 30, 1420, 1430])).toBe(10);
   });
 
   test('the distance crosses midnight', () => {

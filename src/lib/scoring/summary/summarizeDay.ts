@@ -9,12 +9,13 @@ import {
   type WorkoutRecord,
 } from '../../../models/healthRecords';
 import type {SleepPeriod} from '../../../models/night';
+import {OVERNIGHT_HOURS} from '../../sleep/constants';
 import {selectNight} from '../../sleep/selectNight';
 import {
   findSleepPeriods,
   type DatedSleepPeriod,
 } from '../../sleep/sleepPeriods';
-import {DAY_MS, MINUTE_MS} from '../../time/durations';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../time/durations';
 import {fromDayIndex, getLocalDayIndex} from '../../time/localDate';
 import {
   HRV_AFTER_WAKE_MS,
@@ -105,9 +106,16 @@ function summarizeNightHeartRate(
 /** The times at which heart rate says nothing about stress. */
 function listStressExclusions(
   day: TimeInterval,
+  night: SleepPeriod | null,
   {samples, sleepPeriods, workouts}: SummaryContext,
 ): TimeInterval[] {
+  // Without a recorded night, nothing shows that the user was awake in the small hours.
+  const earlyHours = {
+    startMs: day.startMs,
+    endMs: day.startMs + OVERNIGHT_HOURS.end * HOUR_MS,
+  };
   return [
+    ...(night ? [] : [earlyHours]),
     ...sliceSamples(samples.stepSamples, {
       startMs: day.startMs - MAX_STEP_SAMPLE_DURATION_MS,
       endMs: day.endMs,
@@ -193,7 +201,7 @@ export function summarizeDay(
         ? summarizeStillHeartRates(
             day,
             heartRates,
-            listStressExclusions(day, context),
+            listStressExclusions(day, night, context),
           )
         : [],
     workouts: workouts.map(workout => ({
