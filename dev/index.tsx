@@ -3,9 +3,9 @@ import {createRoot} from 'react-dom/client';
 import {AppRegistry} from 'react-native';
 import {App} from '../src/App';
 import {navigationRef} from '../src/navigation/navigationRef';
-import {storedEntitlement} from '../src/store/entitlement/entitlementSlice';
 import {getAppStore} from '../src/store/openAppStore';
 import {updateSettings} from '../src/store/settings/settingsSlice';
+import {grantPremium, revokePremium} from '../test/grantPremium';
 import {createPreviewServices} from './preview/createPreviewServices';
 import {Panel} from './preview/Panel';
 import {parsePreviewOptions} from './preview/previewOptions';
@@ -13,13 +13,12 @@ import {parsePreviewOptions} from './preview/previewOptions';
 async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(window.location.search);
   const services = await createPreviewServices(options);
-  await storedEntitlement.write(
-    services.keyValueStorage,
-    options.tier === 'premium'
-      ? {tier: 'premium', plan: 'lifetime', expiresAtMs: null}
-      : {tier: 'free'},
-  );
   const store = await getAppStore(services);
+  if (options.tier === 'premium') {
+    grantPremium(store);
+  } else {
+    revokePremium(store);
+  }
   await store.dispatch(
     updateSettings({isOnboardingComplete: !options.onboarding}),
   );

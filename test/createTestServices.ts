@@ -3,6 +3,7 @@ import {FakeCrashReporter} from '../dev/fakes/fakeCrashReporter';
 import {FakePushChannel} from '../dev/fakes/fakePushChannel';
 import {ApiError} from '../src/api/apiError';
 import type {Services} from '../src/services/services';
+import {FAKE_LEGAL_URLS, FakeBilling} from './fakes/fakeBilling';
 import {FakeFiles} from './fakes/fakeFiles';
 import {FakeHealthSource} from './fakes/fakeHealthSource';
 import {FakeLocation} from './fakes/fakeLocation';
@@ -28,6 +29,7 @@ export async function createTestServices(
 ): Promise<Services> {
   const clock = overrides.clock ?? new FakeClock(TEST_NOW_MS);
   return {
+    billing: new FakeBilling(clock),
     clock,
     connectivity: new FakeConnectivity(),
     crashReporter: new FakeCrashReporter(),
@@ -44,6 +46,7 @@ export async function createTestServices(
     },
     healthSource: new FakeHealthSource(),
     keyValueStorage: new FakeKeyValueStorage(),
+    legalUrls: FAKE_LEGAL_URLS,
     location: new FakeLocation(clock, null),
     notifications: new FakeNotifications(),
     permissions: new FakePermissions(),

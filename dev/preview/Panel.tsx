@@ -3,6 +3,7 @@ import {appActivated} from '../../src/store/appLifecycle';
 import {clockTicked, readClock} from '../../src/store/clock/clockSlice';
 import {GuidanceSection} from '../guidance/GuidanceSection';
 import {parseHealthRecordsFile} from '../health/parseHealthRecordsFile';
+import {BillingSection} from './BillingSection';
 import type {PreviewHandle} from './previewHandle';
 import {previewOptionsSchema, type PreviewOptions} from './previewOptions';
 import {saveRecordsFile} from './recordsFile';
@@ -129,6 +130,7 @@ export function Panel({
           Send a push message
         </button>
       </fieldset>
+      <BillingSection preview={handle} />
       <GuidanceSection preview={handle} />
     </>
   );

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Services} from '../../src/services/services';
+import {FAKE_LEGAL_URLS, FakeBilling} from '../../test/fakes/fakeBilling';
 import type {FakeHealthSource} from '../../test/fakes/fakeHealthSource';
 import {FakeLocation} from '../../test/fakes/fakeLocation';
 import {FakeNotifications} from '../../test/fakes/fakeNotifications';
@@ -20,6 +21,7 @@ import {createPreviewHealthSource} from './createPreviewHealthSource';
 import type {PreviewOptions} from './previewOptions';
 
 export interface PreviewServices extends Services {
+  billing: FakeBilling;
   clock: FakeRunningClock;
   connectivity: FakeConnectivity;
   crashReporter: FakeCrashReporter;
@@ -60,6 +62,7 @@ export async function createPreviewServices(
     createPreviewHealthSource(options, clock, position),
   ]);
   return {
+    billing: new FakeBilling(clock),
     clock,
     connectivity,
     crashReporter: new FakeCrashReporter(),
@@ -74,6 +77,7 @@ export async function createPreviewServices(
     functionsClient: createEmulatorClient(connectivity),
     healthSource,
     keyValueStorage: AsyncStorage,
+    legalUrls: FAKE_LEGAL_URLS,
     location: new FakeLocation(
       clock,
       options.location === 'unavailable' ? null : position,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Services} from '../services/services';
+import {createBilling} from './billing/createBilling';
 import {NativeDatePicker} from './components/NativeDatePicker';
 import {NativeGradient} from './components/NativeGradient';
 import {NativeWebView} from './components/NativeWebView';
@@ -35,6 +36,7 @@ export function createNativeServices(): Services & {
     keyValueStorage: AsyncStorage,
   });
   return {
+    billing: createBilling(),
     clock: systemClock,
     connectivity,
     crashReporter,
@@ -43,6 +45,10 @@ export function createNativeServices(): Services & {
     functionsClient,
     healthSource: createHealthSource(systemClock, AsyncStorage),
     keyValueStorage: AsyncStorage,
+    legalUrls: {
+      terms: process.env.EXPO_PUBLIC_TERMS_URL,
+      privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    },
     location: createLocationProvider(),
     notifications: createNotifications(crashReporter),
     permissions,

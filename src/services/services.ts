@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {FunctionsClient} from '../api/functionsClient';
+import type {Billing, LegalUrls} from './billing';
 import type {DatePickerProps, GradientProps, WebViewProps} from './components';
 import type {Files} from './files';
 import type {HealthSource} from './healthSource';
@@ -18,6 +19,7 @@ import type {
 
 /** Everything that the app needs from the phone. The entry point supplies it. */
 export interface Services {
+  billing: Billing;
   clock: Clock;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
@@ -26,6 +28,7 @@ export interface Services {
   functionsClient: FunctionsClient;
   healthSource: HealthSource;
   keyValueStorage: KeyValueStorage;
+  legalUrls: LegalUrls;
   location: LocationProvider;
   notifications: Notifications;
   permissions: Permissions;

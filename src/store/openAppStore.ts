@@ -4,6 +4,7 @@ import {createDefaultSettings} from '../models/settings';
 import type {Services} from '../services/services';
 import {baseApi} from './baseApi';
 import {readClock} from './clock/clockSlice';
+import {addEntitlementListeners} from './entitlement/entitlementListeners';
 import {restoreEntitlement} from './entitlement/entitlementSlice';
 import {addGuidanceListeners} from './guidance/guidanceListeners';
 import {restoreGuidance} from './guidance/guidancePersistence';
@@ -55,6 +56,7 @@ export async function openAppStore(services: Services): Promise<AppStore> {
   ]);
 
   const startListening = listenerMiddleware.startListening as StartListening;
+  addEntitlementListeners(startListening);
   addGuidanceListeners(startListening);
   addHealthListeners(startListening);
   addNotificationListeners(startListening);

@@ -18,6 +18,7 @@ import {useSettings} from '../../hooks/useSettings';
 import {formatInteger, toText} from '../../lib/format/quantity';
 import {getSourceName} from '../../lib/sources/getSourceName';
 import type {TodayStackParams} from '../../navigation/stacks/TodayStack';
+import {PremiumSettingsCard} from '../premium/PremiumSettingsCard';
 
 export function SettingsScreen({
   navigation,
@@ -27,6 +28,7 @@ export function SettingsScreen({
   const {preferredSleepSource, maximumHeartRateBpm} = settings;
   return (
     <StackScreen title={t('title')}>
+      <PremiumSettingsCard />
       <SectionTitle>{t('sections.display')}</SectionTitle>
       <Card variant="list">
         <SwitchRow
