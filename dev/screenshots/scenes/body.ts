@@ -48,11 +48,16 @@ export const scenes: Scene[] = [
       await pressTab(page, 'Stress');
       await findText(page, 'Tense stretches');
       await capture('stress');
+      await page.getByRole('radio', {name: 'Sunday 10 January'}).click();
+      await capture('stress-workout');
+      await pressTab(page, 'Sleep');
+      await page.getByRole('radio', {name: 'Friday 8 January'}).click();
+      await capture('nap');
       await pressTab(page, 'Blood pressure');
       await captureTags(page, capture);
     },
   },
-  createSectionsScene('body-free', {locale: 'en-US'}),
+  createSectionsScene('body-free', {locale: 'en-US', days: 30}),
   createSectionsScene('body-learning', {scenario: 'threeNights'}),
   createSectionsScene('body-empty', {scenario: 'noSleepTracker', days: 20}),
   createSectionsScene('body-denied', {scenario: 'accessDenied'}),

@@ -20,6 +20,7 @@ import {
   NEW_OVERLAP_RATIO,
 } from '../loops/loopLabels';
 import {FLAT_METERS_PER_GAIN_METER} from '../loops/routeDuration';
+import {EFFORT_BUDGET_TOLERANCE} from '../loops/routePrediction';
 import {SUNSET_LEAD_MIN} from '../loops/sunset';
 import {NEARBY_POI_RADIUS_M, POI_VISIT_RADIUS_M} from '../pois/poiVisits';
 import * as scoring from '../scoring/constants';
@@ -86,8 +87,8 @@ export const ARTICLE_VALUES = {
   sleepBalanceDayCount: scoring.SLEEP_BALANCE_DAY_COUNT,
   sleepGapHours: sleep.MAX_SLEEP_GAP_MS / HOUR_MS,
   nightSleepGapHours: sleep.MAX_OVERNIGHT_SLEEP_GAP_MS / HOUR_MS,
-  nightGapStartTime: formatHour(sleep.OVERNIGHT_HOURS.start),
-  nightGapEndTime: formatHour(sleep.OVERNIGHT_HOURS.end),
+  overnightStartTime: formatHour(sleep.OVERNIGHT_HOURS.start),
+  overnightEndTime: formatHour(sleep.OVERNIGHT_HOURS.end),
   sleepDateCutoffTime: formatHour(sleep.SLEEP_DATE_CUTOFF_HOUR),
   minimumNightHours: sleep.MIN_NIGHT_ASLEEP_MIN / 60,
   sourceCoveragePercent: toPercent(sleep.MIN_SOURCE_SLEEP_RATIO),
@@ -122,6 +123,7 @@ export const ARTICLE_VALUES = {
   runFlatMetersPerGainMeter: FLAT_METERS_PER_GAIN_METER.run,
   walkFlatMetersPerGainMeter: FLAT_METERS_PER_GAIN_METER.walk,
   rideFlatMetersPerGainMeter: FLAT_METERS_PER_GAIN_METER.ride,
+  effortBudgetTolerancePercent: toPercent(EFFORT_BUDGET_TOLERANCE),
   coverageCellSizeM: COVERAGE_CELL_SIZE_M,
   familiarOverlapPercent: toPercent(FAMILIAR_OVERLAP_RATIO),
   newOverlapPercent: toPercent(NEW_OVERLAP_RATIO),

@@ -73,11 +73,7 @@ export function BodyScreen({
   return (
     <TabScreen
       title={t('title')}
-      subtitle={
-        section === 'sleep' && date === today
-          ? t('sleep.lastNight')
-          : getDayLabel(date)
-      }
+      subtitle={date === today ? t(`${section}.today`) : getDayLabel(date)}
       trailing={
         <IconButton
           icon={CalendarDays}

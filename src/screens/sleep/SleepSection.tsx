@@ -56,11 +56,6 @@ export function SleepSection({
 
   return (
     <>
-      {day?.night ? (
-        <NightCard day={day} night={day.night} days={days} />
-      ) : (
-        <HealthAccessState fallback={emptyState} />
-      )}
       {day?.night && day.sleepScore === null && (
         <LearningCard
           title={t('sleep.learning.title', {
@@ -70,6 +65,11 @@ export function SleepSection({
           body={t('sleep.learning.body', {total: MIN_BASELINE_DAY_COUNT})}
           sampleCount={day.sleepNightCount}
         />
+      )}
+      {day?.night ? (
+        <NightCard day={day} night={day.night} days={days} />
+      ) : (
+        <HealthAccessState fallback={emptyState} />
       )}
       {day && (
         <>

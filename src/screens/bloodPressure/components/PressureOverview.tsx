@@ -29,13 +29,8 @@ const PERIOD_ICONS = {
   evening: {icon: Moon, iconColor: SLEEP_STAGE_COLORS.core},
 };
 
-function formatAverage(
-  average: BloodPressureAverage | null,
-  unit?: string,
-): Quantity {
-  return [
-    average ? {value: formatPressure(average), unit} : {value: MISSING_VALUE},
-  ];
+function formatAverage(average: BloodPressureAverage | null): Quantity {
+  return [{value: average ? formatPressure(average) : MISSING_VALUE}];
 }
 
 interface PressureOverviewProps {
@@ -67,8 +62,8 @@ export function PressureOverview({
           <MetricValue
             metricKey="bloodPressure"
             variant="display"
-            quantity={formatAverage(summary.overall, t('unit'))}
-            label={t('average', {count: LONG_AVERAGE_DAY_COUNT})}
+            quantity={formatAverage(summary.overall)}
+            label={`${t('average', {count: LONG_AVERAGE_DAY_COUNT})}, ${t('unit')}`}
             className="max-w-full"
           />
           <MetricValue

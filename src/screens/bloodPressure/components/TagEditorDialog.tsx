@@ -51,7 +51,7 @@ function TagButtons({
           key={tag}
           aria-label={getLabel(tag)}
           onPress={() => onPress(tag)}
-          className="min-h-11 max-w-full justify-center">
+          className="min-h-11 max-w-full justify-center py-1">
           <Chip icon={icon} tone={tone} label={tag} />
         </Touchable>
       ))}

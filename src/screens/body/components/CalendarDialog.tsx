@@ -33,6 +33,32 @@ function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
   };
 }
 
+interface CalendarDayProps {
+  date?: DateData;
+  state?: string;
+  marking?: {marked?: boolean; selected?: boolean};
+  onPress?: (date?: DateData) => void;
+}
+
+function CalendarDay({
+  date,
+  state,
+  marking,
+  onPress,
+}: CalendarDayProps): ReactElement | undefined {
+  return (
+    date && (
+      <DayCell
+        date={date.dateString}
+        isSelected={marking?.selected ?? false}
+        isDisabled={state === 'disabled'}
+        hasData={marking?.marked ?? false}
+        onSelect={() => onPress?.(date)}
+      />
+    )
+  );
+}
+
 interface CalendarDialogProps {
   selectedDate: LocalDate;
   limits: DateRange;
@@ -56,7 +82,9 @@ export function CalendarDialog({
     startDate,
     endDate: addDays(startDate, MAX_MONTH_DAY_COUNT - 1),
   });
-  const datesWithData = new Set(days.filter(hasData).map(day => day.date));
+  const dayMarks = Object.fromEntries(
+    days.filter(hasData).map(day => [day.date, {marked: true}]),
+  );
   const arrows = {
     left: {
       Icon: ChevronLeft,
@@ -79,7 +107,7 @@ export function CalendarDialog({
         // The calendar reads its theme only when it mounts.
         key={colorScheme}
         testID="calendar"
-        initialDate={startDate}
+        current={startDate}
 
         firstDay={MONDAY_INDEX}
         hideExtraDays
@@ -87,20 +115,14 @@ export function CalendarDialog({
         disableArrowLeft={arrows.left.isDisabled}
         disableArrowRight={arrows.right.isDisabled}
         theme={createCalendarTheme(colors)}
-        dayComponent={({date}: {date?: DateData}) =>
-          date && (
-            <DayCell
-              date={date.dateString}
-              isSelected={date.dateString === selectedDate}
-              isDisabled={
-                date.dateString < limits.startDate ||
-                date.dateString > limits.endDate
-              }
-              hasData={datesWithData.has(date.dateString)}
-              onSelect={selectDate}
-            />
-          )
-        }
+        minDate={limits.startDate}
+        maxDate={limits.endDate}
+        markedDates={{
+          ...dayMarks,
+          [selectedDate]: {...dayMarks[selectedDate], selected: true},
+        }}
+        dayComponent={CalendarDay}
+        onDayPress={({dateString}) => selectDate(dateString)}
         renderArrow={(direction: keyof typeof arrows) => {
           const {Icon, isDisabled} = arrows[direction];
           return (

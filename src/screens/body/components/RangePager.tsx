@@ -28,6 +28,10 @@ export function RangePager({
     toDayIndex(endDate) - toDayIndex(startDate) + 1,
   );
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const dateLabels = [
+    formatDate(startDate, isSameYear ? 'dayMonth' : 'dayMonthYear'),
+    formatDate(endDate, 'dayMonthYear'),
+  ];
   return (
     <View className="-m-3 -mb-2 flex-row items-center">
       <IconButton
@@ -37,9 +41,11 @@ export function RangePager({
         isDisabled={startDate <= limits.startDate}
         onPress={() => onChangeEndDate(addDays(startDate, -1))}
       />
-      <Text variant="captionStrong" tone="muted" className="flex-1 text-center">
-        {formatDate(startDate, isSameYear ? 'dayMonth' : 'dayMonthYear')} –{' '}
-        {formatDate(endDate, 'dayMonthYear')}
+      <Text
+        variant="captionStrong"
+        tone="muted"
+        className="flex-1 py-2 text-center">
+        {dateLabels.map(label => label.replace(/ /g, '\u00A0')).join(' – ')}
       </Text>
       <IconButton
         icon={ChevronRight}

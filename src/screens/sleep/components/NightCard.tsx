@@ -95,6 +95,9 @@ export function NightCard({day, night, days}: NightCardProps): ReactElement {
             <StageRow
               key={stage}
               stage={stage}
+              nightRatio={
+                stageTotalsMin[stage] / (night.asleepMin + stageTotalsMin.awake)
+              }
               comparison={{
                 value: stageTotalsMin[stage],
                 baseline: getStageBaseline(days, day, stage),

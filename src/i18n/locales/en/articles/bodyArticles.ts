@@ -30,6 +30,8 @@ Movement raises heart rate too, so it has to be set aside first. Brouwer and col
 - **It shows heart rate above your usual while still, not emotion.** On public hourly data it barely tracked the tension that people reported (AUC 0.55, where 0.5 is chance).
 - Coffee, a meal, heat, standing, illness and excitement all raise it.
 - Exercise without steps, such as an unrecorded bike ride, looks like stress.
+- On a date without a recorded night, the hours before {{overnightEndTime}} are left out. Other unrecorded sleep can pass for calm time awake.
+- Today’s number is still moving: a morning alone can differ from your whole days.
 `,
   },
   {

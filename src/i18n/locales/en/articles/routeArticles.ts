@@ -52,6 +52,8 @@ Your speed is the median of your recent workouts in the sport, and needs {{minim
 
 The expected [effort](#effort) is that flat distance multiplied by the effort that a flat metre of this sport usually costs you.
 
+A route **fits today** when that effort is no more than {{effortBudgetTolerancePercent}}% over today’s allowance: your median effort in your main sport, scaled like [today’s session](#prescribedWorkout). On a Rest day the allowance is only your [room to train](#trainingCapacity), as a percentage of that median. Anything more is **a lot for today**.
+
 ## The research
 
 The method is Naismith’s rule. Scarf found that a metre of climb equals about 8 to 10 flat metres in fell running, about 4 in a hilly road relay, and about 8 for cycling in mountains. Wakemile’s figures are chosen, not fitted, and its figure for rides is more cautious.

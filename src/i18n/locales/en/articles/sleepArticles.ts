@@ -48,7 +48,7 @@ Buysse argues that healthy sleep has several measurable dimensions and is more t
 
 Time asleep is everything your device marked as sleep, less the time it marked as awake. Time in bed never counts.
 
-- Pieces of sleep are joined across breaks of up to {{sleepGapHours}} hours, or {{nightSleepGapHours}} hours when the break starts between {{nightGapStartTime}} and {{nightGapEndTime}}.
+- Pieces of sleep are joined across breaks of up to {{sleepGapHours}} hours, or {{nightSleepGapHours}} hours when the break starts between {{overnightStartTime}} and {{overnightEndTime}}.
 - A night belongs to the date on which you wake. Sleep that ends after {{sleepDateCutoffTime}} belongs to the next date.
 - The longest sleep of a date is its night, if it holds at least {{minimumNightHours}} hours. Any other is a **nap**, shown but not added to the night.
 
