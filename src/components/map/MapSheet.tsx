@@ -21,11 +21,8 @@ export function MapSheet({
   bottomInset,
   onClose,
   children,
-}: MapSheetProps): ReactElement | null {
+}: MapSheetProps): ReactElement {
   const {colors} = useTheme();
-  if (!layout.snapHeights) {
-    return null;
-  }
   return (
     <BottomSheet
       index={RESTING_SNAP_INDEX}

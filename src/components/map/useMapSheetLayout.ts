@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import type {LayoutChangeEvent} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {SCREEN_GUTTER} from '../../constants/layout';
 import {useScreenInsets} from '../../hooks/useScreenInsets';
 
@@ -9,36 +9,29 @@ const COLLAPSED_HEIGHT = 150;
 export const MAP_HEADER_HEIGHT = 60;
 
 export interface MapSheetLayout {
-  /** Collapsed, resting and expanded; null until the screen has a layout. */
-  snapHeights: number[] | null;
+  /** Collapsed, resting and expanded. */
+  snapHeights: number[];
   /** The height of map that the sheet covers. Expanding it further does not move the camera. */
   coveredHeight: number;
-  handleScreenLayout: (event: LayoutChangeEvent) => void;
   setSnapIndex: (snapIndex: number) => void;
 }
 
 /** `restingRatio` is the share of the screen that the sheet covers when it opens. */
 export function useMapSheetLayout(restingRatio: number): MapSheetLayout {
   const {top, bottom} = useScreenInsets();
-  const [screenHeight, setScreenHeight] = useState(0);
+  const screenHeight = useSafeAreaFrame().height;
   const [snapIndex, setSnapIndex] = useState(RESTING_SNAP_INDEX);
   const snapHeights = useMemo(
-    () =>
-      screenHeight > 0
-        ? [
-            bottom + COLLAPSED_HEIGHT,
-            Math.round(screenHeight * restingRatio),
-            screenHeight - top - MAP_HEADER_HEIGHT - SCREEN_GUTTER,
-          ]
-        : null,
+    () => [
+      bottom + COLLAPSED_HEIGHT,
+      Math.round(screenHeight * restingRatio),
+      screenHeight - top - MAP_HEADER_HEIGHT - SCREEN_GUTTER,
+    ],
     [screenHeight, restingRatio, top, bottom],
   );
   return {
     snapHeights,
-    coveredHeight: snapHeights?.[snapIndex === 0 ? 0 : RESTING_SNAP_INDEX] ?? 0,
-    // A detached screen reports an empty layout.
-    handleScreenLayout: ({nativeEvent: {layout}}) =>
-      layout.height > 0 && setScreenHeight(layout.height),
+    coveredHeight: snapHeights[snapIndex === 0 ? 0 : RESTING_SNAP_INDEX],
     setSnapIndex,
   };
 }

@@ -137,9 +137,7 @@ export function MapScreen({
     ? {center: defaultCenter, zoom: NEIGHBORHOOD_ZOOM}
     : WORLD_CAMERA;
   return (
-    <View
-      className="flex-1 overflow-hidden bg-screen"
-      onLayout={sheetLayout.handleScreenLayout}>
+    <View className="flex-1 overflow-hidden bg-screen">
       <MapStatusBar />
       <ThemedMap
         ref={mapRef}
@@ -170,7 +168,7 @@ export function MapScreen({
       ) : (
         <ExploreOverlay
           userPosition={userPosition}
-          mapCenter={(visibleArea?.camera ?? initialCamera).center}
+          camera={visibleArea?.camera ?? initialCamera}
           focusedPoi={focusedPoi}
           water={water}
           coveredHeight={overlayHeight}

@@ -3,10 +3,10 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import type {PointOfInterest} from '../../../../common/schemas/pois';
-import type {Position} from '../../../../common/schemas/position';
 import {IconButton} from '../../../components/IconButton';
 import {useScreenInsets} from '../../../hooks/useScreenInsets';
 import type {UserPosition} from '../../../hooks/useUserPosition';
+import type {MapCamera} from '../../../services/mapView';
 import {RouteDraftCard} from '../../drawing/RouteDraftCard';
 import type {LoopRequest} from '../planner/loopOptions';
 import type {DrinkingWater} from '../useDrinkingWater';
@@ -22,7 +22,7 @@ const LOCATE_BUTTON_OFFSET = 26;
 
 interface ExploreOverlayProps {
   userPosition: UserPosition;
-  mapCenter: Position;
+  camera: MapCamera;
   focusedPoi: PointOfInterest | null;
   water: DrinkingWater;
   /** The height of map that the cards at the bottom and the tab bar cover. */
@@ -37,7 +37,7 @@ interface ExploreOverlayProps {
 /** The controls over the map while the planner is closed. */
 export function ExploreOverlay({
   userPosition,
-  mapCenter,
+  camera,
   focusedPoi,
   water,
   coveredHeight,
@@ -94,7 +94,7 @@ export function ExploreOverlay({
             ) : (
               <>
                 <RouteDraftCard />
-                <MapActions onPlanLoop={() => onPlanLoop({})} />
+                <MapActions camera={camera} onPlanLoop={() => onPlanLoop({})} />
               </>
             )}
           </View>
@@ -112,7 +112,7 @@ export function ExploreOverlay({
         ) : (
           <PoiSearchResults
             query={query}
-            mapCenter={mapCenter}
+            mapCenter={camera.center}
             userPosition={userPosition.position}
             onSelect={selectPoi}
           />

@@ -12,13 +12,21 @@ import {ActionTile} from '../../../components/map/ActionTile';
 import {FLOATING_SHADOW} from '../../../constants/layout';
 import type {RootStackParams} from '../../../navigation/routeParams';
 import type {MapStackParams} from '../../../navigation/stacks/MapStack';
+import type {MapCamera} from '../../../services/mapView';
 import {useGpxImport} from '../../gpx/useGpxImport';
 
-export function MapActions({
-  onPlanLoop,
-}: {
+/** A wider view says nothing about where the user means to draw. */
+const MIN_DRAW_CENTER_ZOOM = 10;
+
+interface MapActionsProps {
+  camera: MapCamera;
   onPlanLoop: () => void;
-}): ReactElement {
+}
+
+export function MapActions({
+  camera,
+  onPlanLoop,
+}: MapActionsProps): ReactElement {
   const {t} = useTranslation('map');
   const navigation =
     useNavigation<NavigationProp<MapStackParams & RootStackParams>>();
@@ -36,7 +44,12 @@ export function MapActions({
         <ActionTile
           icon={PenLine}
           label={t('actions.draw')}
-          onPress={() => navigation.navigate('DrawRoute')}
+          onPress={() =>
+            navigation.navigate('DrawRoute', {
+              center:
+                camera.zoom >= MIN_DRAW_CENTER_ZOOM ? camera.center : undefined,
+            })
+          }
         />
         <ActionTile
           icon={FileUp}

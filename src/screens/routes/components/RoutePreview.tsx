@@ -68,9 +68,7 @@ export function RoutePreview({
     isReversed && t('preview.reversed'),
   ];
   return (
-    <View
-      className="flex-1 overflow-hidden bg-screen"
-      onLayout={sheetLayout.handleScreenLayout}>
+    <View className="flex-1 overflow-hidden bg-screen">
       <MapStatusBar />
       <RouteMap path={route} coveredHeight={sheetLayout.coveredHeight} />
       <View

@@ -1,0 +1,28 @@
+import type {Page} from 'playwright-core';
+import type {Route} from '../../src/models/route';
+import {pressButton, pressTab} from './previewPage';
+
+export async function openLoopPlanner(page: Page): Promise<void> {
+  await pressTab(page, 'Map');
+  await pressButton(page, 'Plan Loop');
+}
+
+/** Waits for the cards, and returns the text of each. */
+export async function findLoopCards(page: Page): Promise<string[]> {
+  await page.getByTestId('loop-card').first().waitFor();
+  return page.getByTestId('loop-card').allInnerTexts();
+}
+
+/** Opens a card's preview, and returns the route that it shows. */
+export async function previewLoop(
+  page: Page,
+  cardIndex: number,
+): Promise<Route> {
+  await page.getByTestId('loop-card').nth(cardIndex).click();
+  await page.getByRole('button', {name: 'Navigate'}).waitFor();
+  return page.evaluate(
+    () =>
+      (window.wakemile.navigation.getCurrentRoute()?.params as {route: Route})
+        .route,
+  );
+}
