@@ -72,11 +72,11 @@ test('each night of three devices is a night that one device gives alone', async
   expect(singleDeviceNights).toEqual(expect.arrayContaining(nights));
 });
 
-test('no record of three devices is skipped', async () => {
+test('of three devices, only the six awake samples that last about a day are skipped', async () => {
   expect(
     (await inspectHealthRecords(readRecords('three_devices')))
       .skippedRecordCount,
-  ).toBe(0);
+  ).toBe(6);
 });
 
 test('all cuff readings are stored', async () => {

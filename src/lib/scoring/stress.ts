@@ -68,7 +68,11 @@ function findIntervalsFrom(
   threshold: number,
 ): TimeInterval[] {
   const intervals: TimeInterval[] = [];
-  for (const {timeMs} of points.filter(point => point.stress >= threshold)) {
+  for (let index = 0, count = points.length; index < count; index++) {
+    const {timeMs, stress} = points[index];
+    if (stress < threshold) {
+      continue;
+    }
     const previous = intervals[intervals.length - 1];
     if (previous && timeMs - previous.endMs <= MAX_STRESS_INTERVAL_GAP_MS) {
       previous.endMs = timeMs + STRESS_BUCKET_MS;
@@ -85,8 +89,12 @@ function findIntervalsFrom(
 export function findStressIntervals(
   points: readonly StressPoint[],
 ): StressInterval[] {
-  const highIntervals = findIntervalsFrom(points, STRESS_THRESHOLDS.high);
-  return findIntervalsFrom(points, STRESS_THRESHOLDS.raised).map(interval => ({
+  const raisedIntervals = findIntervalsFrom(points, STRESS_THRESHOLDS.raised);
+  const highIntervals =
+    raisedIntervals.length > 0
+      ? findIntervalsFrom(points, STRESS_THRESHOLDS.high)
+      : [];
+  return raisedIntervals.map(interval => ({
     ...interval,
     level: highIntervals.some(high => getOverlapMs(high, interval) > 0)
       ? 'high'

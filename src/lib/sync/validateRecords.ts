@@ -23,6 +23,8 @@ export const EARLIEST_RECORD_MS = Date.UTC(2000, 0, 1);
 export const MAX_FUTURE_RECORD_MS = DAY_MS;
 
 const MAX_SLEEP_SAMPLE_MS = DAY_MS;
+/** Some devices date the end of an awake sample a day late, which would cancel the night's sleep. */
+const MAX_AWAKE_SAMPLE_MS = DAY_MS / 2;
 const MAX_WORKOUT_MS = 2 * DAY_MS;
 const RANGES = {
   heartRateBpm: {min: 20, max: 260},
@@ -54,7 +56,11 @@ const isValidHeartRate = ({bpm}: HeartRateSample): boolean =>
 
 const VALIDATORS = {
   sleepSamples: (sample: SleepSample) =>
-    hasDuration(sample, 0, MAX_SLEEP_SAMPLE_MS),
+    hasDuration(
+      sample,
+      0,
+      sample.stage === 'awake' ? MAX_AWAKE_SAMPLE_MS : MAX_SLEEP_SAMPLE_MS,
+    ),
   hrvSamples: ({valueMs}: HrvSample) => isInRange(valueMs, RANGES.hrvMs),
   heartRateSamples: isValidHeartRate,
   restingHeartRateSamples: isValidHeartRate,

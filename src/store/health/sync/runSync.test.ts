@@ -238,3 +238,20 @@ test('a new night rescores only its own date', async () => {
     ),
   ).toEqual([{date: '2026-01-25'}]);
 });
+
+test('an awake sample that ends a day late does not cancel the night', async () => {
+  const awake = {
+    id: 'awake',
+    source: 'watch',
+    utcOffsetMin: 0,
+    stage: 'awake',
+    startMs: getTimeMs(18, 23.5),
+    endMs: getTimeMs(19, 23),
+  };
+
+  const {getToday} = await openSyncedHarness(
+    mergeRecords(history, {sleepSamples: [awake]}),
+  );
+
+  expect((await getToday()).night.asleepMin).toBe(480);
+});
