@@ -101,7 +101,7 @@ export const scenes: Scene[] = [
         .getByRole('button', {name: 'Save'})
         .click();
       await findText(page, 'Navigate');
-      await pressButton(page, 'Back');
+      await page.evaluate(() => window.wakemile.navigation.goBack());
       await openDrawScreen(page);
       await capture('empty');
       await tapDrawingArea(page, DRAW_TAP_POINTS[0]);

@@ -225,6 +225,12 @@ describe('leaving the planned order', () => {
     ]);
   });
 
+  test('walking back to the start of a loop does not finish it', () => {
+    expect(replayWalk(LOOP, [0, 0], [200, 0], [0, 0]).statusAlertTypes).toEqual(
+      ['routeReached'],
+    );
+  });
+
   test('ten minutes at rest on the start line of a loop do not finish it', () => {
     const fixes = addGpsError(createFixes(...repeat(600, [0, 0])), {
       biasM: 10,

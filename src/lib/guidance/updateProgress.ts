@@ -20,6 +20,7 @@ const COST_PER_METER_ALONG = 0.2;
 const OPPOSITE_COURSE_COST_M = 20;
 
 const MAX_ALIGNED_ANGLE_DEG = 110;
+const MIN_OPPOSITE_ANGLE_DEG = 150;
 /** After moving backwards this far, the user has turned around. */
 const REVERSAL_DISTANCE_M = 40;
 /** The user must follow a part of the path that is out of reach for this distance before progress jumps to it. */
@@ -74,24 +75,24 @@ function findCheapestMatch(
   );
 }
 
-/** Searches the whole path for a part that runs in the user's direction, first from `startM` onward. */
+/** Searches the whole path, first from `startM` onward, for a part that runs in the user's direction and that `isAccepted`. */
 function findAlignedMatch(
   path: GuidancePath,
   startM: number,
   {position, courseDeg, radiusM}: Observation,
-  isInRange: (distanceAlongM: number) => boolean = () => true,
+  isAccepted: (projection: Projection) => boolean = () => true,
 ): Projection | null {
   return findFirstProjection(
     path,
     position,
     {startM, radiusM},
     projection =>
-      isInRange(projection.distanceAlongM) &&
-      getCourseErrorDeg(projection, courseDeg) <= MAX_ALIGNED_ANGLE_DEG,
+      getCourseErrorDeg(projection, courseDeg) <= MAX_ALIGNED_ANGLE_DEG &&
+      isAccepted(projection),
   );
 }
 
-/** Moves to `match`, unless the user has turned around and the path has a leg that runs their way. */
+/** Moves to `match`, unless the user has turned around and another leg retraces this one. */
 function advanceProgress(
   path: GuidancePath,
   {furthestDistanceAlongM}: Progress,
@@ -101,13 +102,14 @@ function advanceProgress(
   const hasReversed =
     furthestDistanceAlongM - match.distanceAlongM > REVERSAL_DISTANCE_M &&
     getCourseErrorDeg(match, observation.courseDeg) > MAX_ALIGNED_ANGLE_DEG;
+  const isOppositeLeg = (projection: Projection): boolean =>
+    Math.abs(projection.distanceAlongM - match.distanceAlongM) >
+      WINDOW_MARGIN_M &&
+    getCourseErrorDeg(projection, match.bearingDeg) >= MIN_OPPOSITE_ANGLE_DEG;
   const oppositeLeg = hasReversed
-    ? findAlignedMatch(path, furthestDistanceAlongM, observation)
+    ? findAlignedMatch(path, furthestDistanceAlongM, observation, isOppositeLeg)
     : null;
-  // An aligned point nearby is a bend in the same leg.
-  return oppositeLeg &&
-    Math.abs(oppositeLeg.distanceAlongM - match.distanceAlongM) >
-      WINDOW_MARGIN_M
+  return oppositeLeg
     ? createProgress(oppositeLeg.distanceAlongM)
     : createProgress(
         match.distanceAlongM,
@@ -153,7 +155,7 @@ export function updateProgress(
     path,
     startM,
     observation,
-    distanceAlongM =>
+    ({distanceAlongM}) =>
       Math.abs(distanceAlongM - progress.distanceAlongM) <= reachM,
   );
   if (rejoin) {

@@ -15,7 +15,11 @@ import {showToast} from '../../components/ToastHost';
 import {FLOATING_SHADOW} from '../../constants/layout';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {useUserPosition} from '../../hooks/useUserPosition';
-import {isDraftClosed, type RouteDraft} from '../../lib/drawing/routeDraft';
+import {
+  isDraftClosed,
+  isSegmentResolved,
+  type RouteDraft,
+} from '../../lib/drawing/routeDraft';
 import type {RootScreenProps} from '../../navigation/routeParams';
 import type {MapViewHandle} from '../../services/mapView';
 import {selectRouteDraft} from '../../store/routeDraft/routeDraftSelectors';
@@ -38,7 +42,9 @@ function getDraftPhase(
   if (draft.segments.some(segment => segment.type === 'pending')) {
     return 'snapping';
   }
-  return isDraftClosed(draft) ? 'closed' : 'drawing';
+  return isDraftClosed(draft) && draft.segments.every(isSegmentResolved)
+    ? 'closed'
+    : 'drawing';
 }
 
 function DraftPanel({draft}: {draft: RouteDraft}): ReactElement {

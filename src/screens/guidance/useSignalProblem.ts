@@ -6,8 +6,10 @@ import type {LocationFix} from '../../services/location';
 
 const SIGNAL_TIMEOUT_MS = 20 * SECOND_MS;
 
+export type SignalProblem = 'weak' | 'lost';
+
 /** Why the displayed position may be wrong; null while fixes are recent and accurate. */
-export function useSignalProblem(): 'weak' | 'lost' | null {
+export function useSignalProblem(): SignalProblem | null {
   const lastFix = useAppSelector(state => state.guidance.lastFix);
   const [expiredFix, setExpiredFix] = useState<LocationFix | null>(null);
   useEffect(() => {

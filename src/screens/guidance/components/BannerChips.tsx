@@ -7,17 +7,21 @@ import {View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import type {GuidanceDisplay} from '../../../lib/guidance/getGuidanceDisplay';
 import {useIsBackOnRoute} from '../useIsBackOnRoute';
-import {useSignalProblem} from '../useSignalProblem';
+import type {SignalProblem} from '../useSignalProblem';
 import {MANEUVER_ICONS} from './maneuverIcons';
+
+interface BannerChipsProps {
+  display: GuidanceDisplay;
+  signalProblem: SignalProblem | null;
+}
 
 /** Secondary messages under the banner. */
 export function BannerChips({
   display: {status, next},
-}: {
-  display: GuidanceDisplay;
-}): ReactElement {
+  signalProblem,
+}: BannerChipsProps): ReactElement {
   const {t} = useTranslation('guidance');
-  const signalProblem = useSignalProblem();
+
   const isBackOnRoute = useIsBackOnRoute(status);
   const following = status === 'onRoute' ? next.followingManeuver : null;
   return (

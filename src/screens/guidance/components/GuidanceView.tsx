@@ -12,6 +12,7 @@ import {useSettings} from '../../../hooks/useSettings';
 import type {GuidanceDisplay} from '../../../lib/guidance/getGuidanceDisplay';
 import type {GuidancePath} from '../../../lib/guidance/guidancePath';
 import type {GuidanceSession} from '../../../store/guidance/guidanceSlice';
+import {useSignalProblem} from '../useSignalProblem';
 import {ArrivalPanel} from './ArrivalPanel';
 import {BannerChips} from './BannerChips';
 import {GuidanceMap, type CameraMode} from './GuidanceMap';
@@ -55,7 +56,12 @@ export function GuidanceView({
   onLeave,
 }: GuidanceViewProps): ReactElement {
   const {t} = useTranslation('guidance');
-  const locationError = useAppSelector(state => state.guidance.locationError);
+  const signalProblem = useSignalProblem();
+  const reportedError = useAppSelector(state => state.guidance.locationError);
+  // Phones report passing errors between good fixes; those must not replace the instruction.
+  const hasRecentFix = display.position !== null && signalProblem !== 'lost';
+  const locationError =
+    reportedError === 'unavailable' && hasRecentFix ? null : reportedError;
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const hasArrived = display.status === 'arrived';
   const isFollowing = cameraMode === 'follow';
@@ -81,7 +87,11 @@ export function GuidanceView({
             !hasArrived && <InstructionBanner display={display} />
           )
         }
-        notices={isGuiding && <BannerChips display={display} />}
+        notices={
+          isGuiding && (
+            <BannerChips display={display} signalProblem={signalProblem} />
+          )
+        }
         buttons={
           isGuiding && (
             <>
