@@ -55,14 +55,13 @@ export function drawText(
   context.fillText(text, x, y);
 }
 
-/** A large number with a small unit. `isCounting` reserves equal widths for digits, so that the unit holds still. */
+/** A large number with a small unit.  */
 export function drawQuantity(
   context: Context,
   [{value, unit}]: Quantity,
   x: number,
   y: number,
   style: TextStyle,
-  isCounting: boolean = false,
 ): void {
   const valueStyle: TextStyle = {...style, weight: 600, align: 'left'};
   const unitStyle: TextStyle = {
@@ -71,11 +70,7 @@ export function drawQuantity(
   };
   const valueWidth = Math.min(
     style.maxWidth ?? Infinity,
-    measureText(
-      context,
-      isCounting ? value.replace(/\d/g, '0') : value,
-      valueStyle,
-    ),
+    measureText(context, value, valueStyle),
   );
   const unitText = unit ? ` ${unit}` : '';
   const left =

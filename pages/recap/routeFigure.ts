@@ -160,8 +160,8 @@ export function drawRouteFigure(
   strokePath(
     context,
     createLinePath(lines, 'groundY'),
-    4,
-    withAlpha(COLORS.mutedText, 0.3),
+    5,
+    withAlpha(COLORS.mutedText, 0.4),
   );
   const gradient = createGradient(
     context,

@@ -56,15 +56,20 @@ export function drawCounters(
   progress: number,
 ): void {
   const [main, secondary] = steps[Math.round(progress * (steps.length - 1))];
-  drawQuantity(
+  // The unit goes in the label, where it holds still while the digits change width.
+  const [{value, unit}] = main.quantity;
+  drawText(context, value, MARGIN, 1590, {
+    size: 190,
+    weight: 600,
+    maxWidth: secondary ? 560 : CONTENT_WIDTH,
+  });
+  drawText(
     context,
-    main.quantity,
-    MARGIN,
-    1590,
-    {size: secondary ? 170 : 200, maxWidth: secondary ? 440 : CONTENT_WIDTH},
-    true,
+    unit ? `${main.label} · ${unit}` : main.label,
+    MARGIN + 4,
+    1656,
+    LABEL_STYLE,
   );
-  drawText(context, main.label, MARGIN + 4, 1656, LABEL_STYLE);
   if (secondary) {
     drawQuantity(context, secondary.quantity, RECAP_WIDTH - MARGIN, 1590, {
       size: 76,

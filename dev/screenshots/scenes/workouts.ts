@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'workouts-long-history',
-    options: {days: 730},
+    options: {days: 500},
     async run(page, capture) {
       await pressTab(page, 'Workouts');
       await pressButton(page, 'Personal bests');

@@ -165,7 +165,7 @@ describe('personal bests', () => {
     );
 
     expect(await screen.findByTestId('best-run-1km')).toHaveTextContent(
-      /^1 kmPremiumSet more than a year ago$/,
+      /^1 kmPremiumOver a year ago$/,
     );
   });
 });

@@ -10,7 +10,7 @@ import {useTheme} from '../../../themes/ThemeProvider';
 
 export const SEGMENT_ROW_HEIGHT = 44;
 
-const LABEL_COLUMN_CLASS = 'min-w-[1.75rem]';
+const LABEL_COLUMN_CLASS = 'min-w-[2.125rem]';
 const VALUE_COLUMN_CLASS = 'min-w-[2.5rem]';
 const DETAIL_COLUMN_CLASS = 'min-w-[2rem] text-right';
 

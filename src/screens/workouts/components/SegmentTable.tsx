@@ -77,7 +77,7 @@ export function SegmentTable({
     const endM = (startM ?? 0) + (distanceM ?? 0);
     return formatter.formatDistance(
       endM,
-      isFullLength(distanceM, splitM) ? 0 : 1,
+      isFullLength(distanceM, splitM) ? 0 : 2,
     )[0].value;
   }
 
