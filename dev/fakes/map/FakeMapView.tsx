@@ -11,7 +11,8 @@ import {
   type ReactElement,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {MapViewProps} from '../../../src/services/mapView';
+import type {Bounds} from '../../../common/geometry/bounds';
+import type {MapCamera, MapViewProps} from '../../../src/services/mapView';
 import {MAP_COLORS} from '../../../src/themes/mapColors';
 import {CanvasLayer} from './CanvasLayer';
 import {drawBaseMap} from './drawBaseMap';
@@ -46,24 +47,36 @@ export function FakeMapView({
   const {tiles, isLoading} = useVisibleTiles(viewport);
   const isLaidOut = size.width > 0;
 
+  // A browser window can be resized, unlike a phone, so fitted bounds are fitted again then.
+  const fittedBounds = useRef<Bounds>(null);
   const viewportRef = useRef(viewport);
   useLayoutEffect(() => {
     viewportRef.current = viewport;
   }, [viewport]);
+  useEffect(() => {
+    if (fittedBounds.current) {
+      setCamera(viewportRef.current.getFittingCamera(fittedBounds.current));
+    }
+  }, [size]);
+  const changeCamera = useCallback(({zoom, ...changes}: Partial<MapCamera>) => {
+    fittedBounds.current = null;
+    setCamera(previous => ({
+      ...defaults({}, changes, previous),
+      zoom: clampZoom(zoom ?? previous.zoom),
+    }));
+  }, []);
   useImperativeHandle(
     ref,
     () => ({
-      fitBounds: bounds =>
-        setCamera(viewportRef.current.getFittingCamera(bounds)),
-      moveCamera: ({zoom, ...changes}) =>
-        setCamera(previous => ({
-          ...defaults({}, changes, previous),
-          zoom: clampZoom(zoom ?? previous.zoom),
-        })),
+      fitBounds(bounds) {
+        fittedBounds.current = bounds;
+        setCamera(viewportRef.current.getFittingCamera(bounds));
+      },
+      moveCamera: changeCamera,
       getPositionAtPoint: async point =>
         viewportRef.current.unprojectPoint(point),
     }),
-    [],
+    [changeCamera],
   );
 
   const reportReady = useEffectEvent(() => onReady?.());
@@ -103,7 +116,10 @@ export function FakeMapView({
       ]}
       onLayout={({nativeEvent: {layout}}) => {
         // A screen that another one covers reports an empty layout.
-        if (layout.width > 0) {
+        if (
+          layout.width > 0 &&
+          (layout.width !== size.width || layout.height !== size.height)
+        ) {
           setSize({width: layout.width, height: layout.height});
         }
       }}>
@@ -111,7 +127,7 @@ export function FakeMapView({
       <CanvasLayer size={size} draw={drawLines} />
       <GestureSurface
         viewport={viewport}
-        onCameraChange={setCamera}
+        onCameraChange={changeCamera}
         onPress={onPress}
         onUserPan={onUserPan}
       />

@@ -1,5 +1,6 @@
 import type {Page} from 'playwright-core';
 import {findText, pressButton, pressTab} from '../../../test/e2e/previewPage';
+import {findLoopCards, previewLoop} from '../../../test/e2e/loopPlannerPage';
 import type {Scene} from '../scene';
 
 /** Waits for the loops and for the map's tiles. */
@@ -31,12 +32,8 @@ function createMapScene(
   };
 }
 
-function openFirstLoop(page: Page): Promise<void> {
-  return page.getByTestId('loop-card').first().click();
-}
-
 export const scenes: Scene[] = [
-  createMapScene('map-explore', {}, async (page, capture) => {
+  createMapScene('map-explore', {days: 45}, async (page, capture) => {
     await capture('heatmap');
     await pressButton(page, 'Map layers');
     await page.getByRole('switch', {name: 'Drinking water'}).click();
@@ -58,35 +55,42 @@ export const scenes: Scene[] = [
     await pressButton(page, 'Places');
     await capture('places-locked');
   }),
-  createMapScene('map-planner', {tier: 'premium'}, async (page, capture) => {
-    await pressButton(page, 'Plan Loop');
-    await capture('cards');
-    await pressButton(page, 'Other loops');
-    await capture('other-loops');
-    await page.getByRole('checkbox', {name: 'Sights'}).click();
-    await page.getByRole('checkbox', {name: 'Sunset'}).click();
-    await capture('sights-sunset');
-    await openFirstLoop(page);
-    await capture('preview');
-    await pressButton(page, /^Save$/);
-    await pressButton(page, 'Rename');
-    await capture('rename');
-    await pressButton(page, 'Close');
-    await pressButton(page, 'Delete');
-    await capture('delete');
-    await pressButton(page, 'Cancel');
-    await pressButton(page, /^Back$/);
-    await pressButton(page, 'Close planner');
-    await pressButton(page, 'Routes');
-    await capture('routes');
-    await pressButton(page, /^Back$/);
-    await pressButton(page, 'Places');
-    await capture('places');
-    await pressTab(page, 'Still to see');
-    await capture('places-nearby');
-  }),
+  createMapScene(
+    'map-planner',
+    {tier: 'premium', days: 45},
+    async (page, capture) => {
+      await pressButton(page, 'Plan Loop');
+      await findLoopCards(page);
+      await capture('cards');
+      await pressButton(page, 'Other loops');
+      await capture('other-loops');
+      await page.getByRole('checkbox', {name: 'Sights'}).click();
+      await page.getByRole('checkbox', {name: 'Sunset'}).click();
+      await findLoopCards(page);
+      await capture('sights-sunset');
+      await previewLoop(page, 0);
+      await capture('preview');
+      await pressButton(page, /^Save$/);
+      await pressButton(page, 'Rename');
+      await capture('rename');
+      await pressButton(page, 'Close');
+      await pressButton(page, 'Delete');
+      await capture('delete');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, /^Back$/);
+      await pressButton(page, 'Close planner');
+      await pressButton(page, 'Routes');
+      await capture('routes');
+      await pressButton(page, /^Back$/);
+      await pressButton(page, 'Places');
+      await capture('places');
+      await pressTab(page, 'Still to see');
+      await capture('places-nearby');
+    },
+  ),
   createMapScene('map-learning', {days: 3}, async (page, capture) => {
     await pressButton(page, 'Plan Loop');
+    await findLoopCards(page);
     await capture('cards');
     await pressButton(page, /Size by minutes/);
     await capture('minutes');
@@ -95,7 +99,7 @@ export const scenes: Scene[] = [
   }),
   createMapScene(
     'map-offline',
-    {offline: true, tier: 'premium'},
+    {offline: true, tier: 'premium', days: 7},
     async (page, capture) => {
       await pressButton(page, 'Plan Loop');
       await capture('planner');
@@ -106,7 +110,7 @@ export const scenes: Scene[] = [
   ),
   createMapScene(
     'map-location',
-    {location: 'blocked'},
+    {location: 'blocked', days: 7},
     async (page, capture) => {
       await capture('blocked');
       await pressButton(page, 'Plan Loop');

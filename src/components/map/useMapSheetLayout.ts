@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useWindowDimensions} from 'react-native';
 import {SCREEN_GUTTER} from '../../constants/layout';
 import {useScreenInsets} from '../../hooks/useScreenInsets';
 
@@ -19,7 +19,7 @@ export interface MapSheetLayout {
 /** `restingRatio` is the share of the screen that the sheet covers when it opens. */
 export function useMapSheetLayout(restingRatio: number): MapSheetLayout {
   const {top, bottom} = useScreenInsets();
-  const screenHeight = useSafeAreaFrame().height;
+  const screenHeight = useWindowDimensions().height;
   const [snapIndex, setSnapIndex] = useState(RESTING_SNAP_INDEX);
   const snapHeights = useMemo(
     () => [
