@@ -24,7 +24,7 @@ export function MetricPicker({
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
-      className="-my-1.5"
+      className="-mb-1.5"
       contentContainerClassName="gap-1.5">
       {TREND_METRIC_KEYS.map(metricKey => (
         <View
