@@ -2,14 +2,14 @@ import {LngLat, Map as MapLibreMap} from 'maplibre-gl';
 import {unprojectX, unprojectY} from '../../common/geometry/tiles';
 import type {FlyoverCoverage} from '../../src/lib/flyover/protocol';
 import type {FlyoverColors} from './colors';
-import {createStyle} from './createStyle';
+import {createStyle, getExtent} from './createStyle';
 import {VERTICAL_FIELD_OF_VIEW_DEG} from './planCameraPath';
 import type {Vector} from './space';
 
 /** A phone's third pixel costs more than twice the fill rate and is not seen in motion. */
 export const PIXEL_RATIO = Math.min(2, window.devicePixelRatio);
 
-/** Throws where WebGL is unavailable. */
+/** Opens on the whole coverage, so that every vector tile is parsed before the flight. Throws where WebGL is unavailable. */
 export function createMap(
   coverage: FlyoverCoverage,
   colors: FlyoverColors,
@@ -17,6 +17,7 @@ export function createMap(
   const map = new MapLibreMap({
     container: document.body.appendChild(document.createElement('div')),
     style: createStyle(coverage, colors),
+    bounds: getExtent(coverage.detail),
     interactive: false,
     // The app shows the credit.
     attributionControl: false,

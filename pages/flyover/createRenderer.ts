@@ -72,6 +72,12 @@ export async function createRenderer(
 
   const map = createMap(coverage, colors);
   map.on('webglcontextlost', onContextLost);
+  await map.once('idle');
+  const labels = createLabels(
+    map.querySourceFeatures('detail', {sourceLayer: 'label'}),
+    sampleGround,
+  );
+
   let state = {
     eye: eyes[0],
     target: targets[0],
@@ -80,10 +86,6 @@ export async function createRenderer(
   };
   moveCamera(map, state.eye, state.target, metersPerUnit);
   await map.once('idle');
-  const labels = createLabels(
-    map.querySourceFeatures('detail', {sourceLayer: 'label'}),
-    sampleGround,
-  );
 
   // A changing line layer would make MapLibre drape every terrain tile again in each frame.
   // The route is drawn on a canvas above the map instead, with the matrix of the same frame.

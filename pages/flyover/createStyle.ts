@@ -14,11 +14,11 @@ import type {FlyoverCoverage} from '../../src/lib/flyover/protocol';
 import type {FlyoverColors} from './colors';
 import {getTileUrlTemplate} from './tileStore';
 
-export type VectorSourceName = keyof FlyoverCoverage;
+type VectorSourceName = keyof FlyoverCoverage;
 
 const CLASS: ExpressionSpecification = ['get', 'class'];
 
-function getExtent(
+export function getExtent(
   tiles: TileCoordinate[],
 ): [west: number, south: number, east: number, north: number] {
   const {west, north} = getTileBounds(tiles[0]);

@@ -53,7 +53,7 @@ const search = (query, biasPosition = NEAR) =>
 
 test.each([
   ['case and accents', 'KONIGSTUHL', 'Königstuhl'],
-  ['a spelled-out umlaut', 'Koenigstuhl', 'Königstuhl Café'],
+  ['a spelled-out umlaut', 'Koenigstuhl', 'Königstuhl'],
   ['ss for ß', 'hauptstrasse', 'Hauptstraße'],
   ['a prefix', 'dosse', 'Dossenheim'],
   ['a missing letter', 'Heidelbrg', 'Heidelberg'],

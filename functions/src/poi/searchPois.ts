@@ -70,9 +70,21 @@ function isExactMatch(
   );
 }
 
+/** A mistyped query has no exact match; a name of as many words is most likely the one meant. */
+function isWholeNameMatch(
+  entry: SearchEntry,
+  terms: string[],
+  editDistance: number,
+): boolean {
+  return editDistance === 0
+    ? isExactMatch(entry, terms)
+    : splitSearchTerms(entry.name ?? '').length === terms.length;
+}
+
 function rankMatches(
   matches: SearchEntry[],
   terms: string[],
+  editDistance: number,
   position: Position,
 ): SearchEntry[] {
   const getWeightedDistanceM = (entry: SearchEntry): number =>
@@ -84,7 +96,7 @@ function rankMatches(
         : 1);
   return sortBy(
     matches,
-    entry => !isExactMatch(entry, terms),
+    entry => !isWholeNameMatch(entry, terms, editDistance),
     getWeightedDistanceM,
   );
 }
@@ -105,7 +117,7 @@ function findTrailingTown(
       entry => entry.category === 'town' && isExactMatch(entry, townTerms),
     );
     if (towns.length > 0) {
-      return rankMatches(towns, townTerms, position)[0];
+      return rankMatches(towns, townTerms, 0, position)[0];
     }
   }
   return undefined;
@@ -125,7 +137,7 @@ export function searchPois(
     const matches = findMatches(tiles, terms, editDistance);
     if (matches.length > 0) {
       const distinctMatches = uniqBy(
-        rankMatches(matches, terms, biasPosition),
+        rankMatches(matches, terms, editDistance, biasPosition),
         ({id, name, category, locality}) =>
           // Branches of a shop share a name; any other repeat is one place that is mapped twice.
           category === 'other' ? id : `${name}|${category}|${locality}`,
