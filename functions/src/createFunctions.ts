@@ -4,6 +4,10 @@ import {defineCallable, type Callable} from './defineCallable';
 import {openMapStore} from './mapStore/mapStore';
 import {listPois} from './poi/listPois';
 import {searchPois} from './poi/searchPois';
+import {
+  verifyPurchase,
+  type PurchaseDependencies,
+} from './purchases/verifyPurchase';
 import {createRoutingCallables} from './routing/createRoutingCallables';
 import {getMapTile} from './tiles/getMapTile';
 
@@ -18,6 +22,9 @@ const LOOKUP_OPTIONS = {
 
 export interface FunctionDependencies {
   mapDataDirectory: string;
+  purchases: PurchaseDependencies;
+  /** The secrets that `verifyPurchase` receives as environment variables. */
+  purchaseSecretNames: string[];
 }
 
 export function createFunctions(
@@ -35,6 +42,16 @@ export function createFunctions(
     ),
     getMapTile: defineCallable('getMapTile', LOOKUP_OPTIONS, request =>
       getMapTile(getStore(), request),
+    ),
+    verifyPurchase: defineCallable(
+      'verifyPurchase',
+      {
+        memory: '512MiB',
+        maxInstances: 5,
+        timeoutSeconds: 20,
+        secrets: dependencies.purchaseSecretNames,
+      },
+      request => verifyPurchase(dependencies.purchases, request),
     ),
     reportDiagnostics: defineCallable(
       'reportDiagnostics',

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, View} from 'react-native';
+import {Text} from '../../../components/Text';
+import {showToast} from '../../../components/ToastHost';
+import {Touchable} from '../../../components/Touchable';
+import {useServices} from '../../../services/ServicesContext';
+
+function LegalLink({name}: {name: 'terms' | 'privacy'}): ReactElement | null {
+  const {t} = useTranslation('premium');
+  const url = useServices().legalUrls[name];
+  if (!url) {
+    return null;
+  }
+  return (
+    <Touchable
+      role="link"
+      className="min-h-11 justify-center px-3"
+      onPress={() =>
+        Linking.openURL(url).catch(() => showToast('error', t('links.failed')))
+      }>
+      <Text variant="captionStrong" tone="accent">
+        {t(`links.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function LegalLinks(): ReactElement {
+  return (
+    <View className="-my-2.5 flex-row flex-wrap justify-center">
+      <LegalLink name="terms" />
+      <LegalLink name="privacy" />
+    </View>
+  );
+}
