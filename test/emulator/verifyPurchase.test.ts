@@ -21,6 +21,8 @@ import {verifyPurchase} from '../../src/api/purchases/verifyPurchase';
 import {createFakePurchase} from '../fakes/fakeReceipt';
 import {FakeConnectivity} from '../fakes/fakeSystem';
 
+jest.spyOn(require('firebase-functions/logger'), 'warn').mockImplementation();
+
 describe('the handler with the Firestore emulator', () => {
   let adminApp;
   let firestore;
