@@ -1,16 +1,9 @@
 import type {TNode} from 'txml/txml';
-import type {Position} from '../../../common/schemas/position';
 import {GpxError} from './gpxError';
-import {findChildren, getChildText, getChildValue, parseXml} from './parseXml';
+import {packTrackPoints, parsePoints, type GpxPoint} from './parsePoints';
+import {decodeXml, findChildren, getChildText, parseXml} from './parseXml';
 
 const ROOT_TAG_PATTERN = /^(?:[^:]+:)?gpx$/;
-/** Devices write values such as -32768 and 1e25 for a missing elevation. */
-const MAX_ABSOLUTE_ELEVATION_M = 9_000;
-
-export interface GpxPoint extends Position {
-  elevationM: number | null;
-  timeMs: number | null;
-}
 
 export interface GpxSegment {
   /** The name of the enclosing `trk` or `rte`. */
@@ -26,48 +19,10 @@ export interface GpxDocument {
   segments: GpxSegment[];
 }
 
-/** Null unless `text` is a number within ±`limit`. */
-function parseBoundedNumber(
-  text: string | null | undefined,
-  limit: number,
-): number | null {
-  const value = text?.trim() ? Number(text) : NaN;
-  return Math.abs(value) <= limit ? value : null;
-}
-
-function parsePoints(
-  parent: TNode,
-  tagName: string,
-  prefix: string,
-): GpxPoint[] {
-  const elevationTagName = `${prefix}ele`;
-  const timeTagName = `${prefix}time`;
-  return findChildren(parent, prefix + tagName).map((element, index) => {
-    const lat = parseBoundedNumber(element.attributes.lat, 90);
-    const lon = parseBoundedNumber(element.attributes.lon, 180);
-    if (lat === null || lon === null) {
-      throw new GpxError(
-        'unreadable',
-        `${tagName} at index ${index} has an invalid lat or lon`,
-      );
-    }
-    const timeMs = Date.parse(getChildValue(element, timeTagName));
-    return {
-      lat,
-      lon,
-      elevationM: parseBoundedNumber(
-        getChildValue(element, elevationTagName),
-        MAX_ABSOLUTE_ELEVATION_M,
-      ),
-      timeMs: Number.isNaN(timeMs) ? null : timeMs,
-    };
-  });
-}
-
 function parseRootElement(bytes: Uint8Array): TNode {
   let document: TNode;
   try {
-    document = parseXml(bytes);
+    document = parseXml(packTrackPoints(decodeXml(bytes)));
   } catch (error) {
     throw new GpxError('unreadable', 'The file is not well-formed XML', {
       cause: error,

@@ -7,14 +7,17 @@ import {parse, type TNode} from 'txml/txml';
 const SENTINEL_TAG_NAME = 'endOfDocument';
 const SENTINEL = `<!--</script></style>--><${SENTINEL_TAG_NAME}/>`;
 
+export function decodeXml(bytes: Uint8Array): string {
+  return new TextDecoder(getEncoding(bytes, {defaultEncoding: 'utf-8'})).decode(
+    bytes,
+  );
+}
+
 /**
  * Parses a complete XML document into a node whose children are the top-level nodes.
  * Text stays undecoded, because decoding every number adds a third to the time.
  */
-export function parseXml(bytes: Uint8Array): TNode {
-  const text = new TextDecoder(
-    getEncoding(bytes, {defaultEncoding: 'utf-8'}),
-  ).decode(bytes);
+export function parseXml(text: string): TNode {
   const children = parse(text + SENTINEL, {selfClosingTags: []});
   const lastNode = children.pop();
   if (typeof lastNode !== 'object' || lastNode.tagName !== SENTINEL_TAG_NAME) {

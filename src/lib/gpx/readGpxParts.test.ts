@@ -49,6 +49,22 @@ describe('choice of elements', () => {
     ).toEqual([1000]);
   });
 
+  test('keeps the order of plain points and points in other layouts', () => {
+    const points = [
+      '<trkpt lat="1" lon="1"><ele>10</ele><extensions><hr>90</hr></extensions></trkpt>',
+      '<trkpt lon="1" lat="2"><sat>4</sat><ele>20</ele></trkpt>',
+      '<!-- <trkpt lat="9" lon="9"></trkpt> -->',
+      '<trkpt lat="3" lon="1"><time>1970-01-01T00:00:01Z</time></trkpt>',
+    ];
+    expect(
+      parseBody(`<trk><trkseg>${points.join('\n')}</trkseg></trk>`)[0].points,
+    ).toEqual([
+      {lat: 1, lon: 1, elevationM: 10, timeMs: null},
+      {lat: 2, lon: 1, elevationM: 20, timeMs: null},
+      {lat: 3, lon: 1, elevationM: null, timeMs: 1000},
+    ]);
+  });
+
   test('ignores a track inside a comment', () => {
     expect(
       getDistancesM(parseBody(`<!-- ${formatTrack()} -->${route}`)),

@@ -7,7 +7,8 @@ import type {RouteSport} from '../../../common/schemas/routing';
 import {MAX_ROUTE_NAME_LENGTH} from '../../models/route';
 import type {PickedFile} from '../../services/files';
 import {GpxError} from './gpxError';
-import {parseGpx, type GpxPoint, type GpxSegment} from './parseGpx';
+import {parseGpx, type GpxSegment} from './parseGpx';
+import type {GpxPoint} from './parsePoints';
 
 export const MAX_GPX_FILE_SIZE_MB = 50;
 export const MAX_GPX_FILE_SIZE_BYTES = MAX_GPX_FILE_SIZE_MB * 1024 * 1024;

@@ -1,0 +1,98 @@
+import type {TNode} from 'txml/txml';
+import type {Position} from '../../../common/schemas/position';
+import {GpxError} from './gpxError';
+import {getChildValue} from './parseXml';
+
+/** Devices write values such as -32768 and 1e25 for a missing elevation. */
+const MAX_ABSOLUTE_ELEVATION_M = 9_000;
+
+/** A `trkpt` as nearly every recorder writes it. The bound on `extensions` keeps a failed match cheap. */
+const PLAIN_TRACK_POINT_PATTERN =
+  /<trkpt lat="([-.\d]+)" lon="([-.\d]+)">\s*(?:<ele>([-.\d]*)<\/ele>\s*)?(?:<time>([-+:.\w]*)<\/time>\s*)?(?:<extensions>[^]{0,1000}?<\/extensions>\s*)?<\/trkpt>/g;
+/** XML forbids this character, so a document's own text does not contain it. */
+const FIELD_SEPARATOR = '\u0001';
+const PACKED_POINT_TEMPLATE = ['', '$1', '$2', '$3', '$4', ''].join(
+  FIELD_SEPARATOR,
+);
+/** The four fields, and the text that follows the point. */
+const FIELDS_PER_POINT = 5;
+
+export interface GpxPoint extends Position {
+  elevationM: number | null;
+  timeMs: number | null;
+}
+
+/**
+ * Replaces each plain `trkpt` element with a run of text that `parsePoints` reads back.
+ * Building three or more XML nodes for every point would otherwise dominate time and memory.
+ */
+export function packTrackPoints(xml: string): string {
+  return xml.replace(PLAIN_TRACK_POINT_PATTERN, PACKED_POINT_TEMPLATE);
+}
+
+/** Null unless `text` is a number within ±`limit`. */
+function parseBoundedNumber(
+  text: string | null | undefined,
+  limit: number,
+): number | null {
+  const value = text?.trim() ? Number(text) : NaN;
+  return Math.abs(value) <= limit ? value : null;
+}
+
+function createPoint(
+  latText: string | null,
+  lonText: string | null,
+  elevationText: string,
+  timeText: string,
+): GpxPoint {
+  const lat = parseBoundedNumber(latText, 90);
+  const lon = parseBoundedNumber(lonText, 180);
+  if (lat === null || lon === null) {
+    throw new GpxError('unreadable', 'A point has an invalid lat or lon');
+  }
+  const timeMs = Date.parse(timeText);
+  return {
+    lat,
+    lon,
+    elevationM: parseBoundedNumber(elevationText, MAX_ABSOLUTE_ELEVATION_M),
+    timeMs: Number.isNaN(timeMs) ? null : timeMs,
+  };
+}
+
+/** The packed points and the `tagName` elements among the children of `parent`, in document order. */
+export function parsePoints(
+  parent: TNode,
+  tagName: string,
+  prefix: string,
+): GpxPoint[] {
+  const points: GpxPoint[] = [];
+  for (const child of parent.children) {
+    if (typeof child === 'string') {
+      const fields = child.split(FIELD_SEPARATOR);
+      if (fields.length % FIELDS_PER_POINT !== 1) {
+        throw new GpxError('unreadable', 'The document contains U+0001');
+      }
+      for (let index = 1; index < fields.length; index += FIELDS_PER_POINT) {
+        points.push(
+          createPoint(
+            fields[index],
+            fields[index + 1],
+            fields[index + 2],
+            fields[index + 3],
+          ),
+        );
+      }
+    } else if (child.tagName === prefix + tagName) {
+      const {lat, lon} = child.attributes;
+      points.push(
+        createPoint(
+          lat,
+          lon,
+          getChildValue(child, `${prefix}ele`),
+          getChildValue(child, `${prefix}time`),
+        ),
+      );
+    }
+  }
+  return points;
+}
