@@ -37,6 +37,7 @@ const TRANSFORMED_PACKAGES = [
   '@mapbox',
   'jose',
   '@exodus',
+  '@streamparser',
   'encoding-sniffer',
 ];
 const transformIgnorePatterns = [
@@ -84,6 +85,8 @@ const withServers = {
 
 module.exports = {
   testTimeout: 120_000,
+  // A store lives as long as the app, so its cache and expiry timers outlive each test.
+  forceExit: true,
   projects: [
     createNodeProject(
       'logic',

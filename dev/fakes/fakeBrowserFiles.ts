@@ -1,5 +1,5 @@
 import type {PickedFile, TemporaryFile} from '../../src/services/files';
-import {FakeFiles} from '../../test/fakes/fakeFiles';
+import {createPickedFile, FakeFiles} from '../../test/fakes/fakeFiles';
 
 /** Picks with the browser's file chooser, and shares by downloading. */
 export class FakeBrowserFiles extends FakeFiles {
@@ -9,13 +9,11 @@ export class FakeBrowserFiles extends FakeFiles {
         type: 'file',
       });
       input.oncancel = () => resolve(null);
-      input.onchange = () => {
+      input.onchange = async () => {
         const [file] = input.files!;
-        resolve({
-          name: file.name,
-          sizeBytes: file.size,
-          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-        });
+        resolve(
+          createPickedFile(file.name, new Uint8Array(await file.arrayBuffer())),
+        );
       };
       input.click();
     });

@@ -3,6 +3,7 @@ import {
   CachesDirectoryPath,
   exists,
   mkdir,
+  read,
   readDir,
   unlink,
   writeFile,
@@ -24,6 +25,7 @@ import {HOUR_MS} from '../lib/time/durations';
 import type {Files, PickedFile, TemporaryFile} from '../services/files';
 
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/shared`;
+const READ_CHUNK_BYTES = 32_768;
 /** Long enough for the receiving app to have read a shared file. */
 export const TEMPORARY_FILE_LIFETIME_MS = HOUR_MS;
 
@@ -47,6 +49,20 @@ async function withLocalCopy<Result>(
   }
 }
 
+async function readChunks(
+  path: string,
+  consume: (chunk: Uint8Array) => boolean,
+): Promise<void> {
+  for (let position = 0; ; position += READ_CHUNK_BYTES) {
+    const chunk = toByteArray(
+      await read(path, READ_CHUNK_BYTES, position, 'base64'),
+    );
+    if (!consume(chunk) || chunk.length < READ_CHUNK_BYTES) {
+      return;
+    }
+  }
+}
+
 async function createPickedFile({
   uri,
   name,
@@ -58,6 +74,8 @@ async function createPickedFile({
     sizeBytes:
       size ??
       Number((await withLocalCopy(uri, path => BlobUtil.fs.stat(path))).size),
+    readChunks: consume =>
+      withLocalCopy(uri, path => readChunks(path, consume)),
     readBytes: async () =>
       toByteArray(
         await withLocalCopy(uri, path => BlobUtil.fs.readFile(path, 'base64')),

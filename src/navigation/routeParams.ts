@@ -30,7 +30,7 @@ export type RootStackParams = {
   Flyover: {workoutId: string};
   Recap: {workoutId: string};
   /** A saved route by its id, or a route that is not saved yet. */
-  RoutePreview: {routeId: string} | {route: Route};
+  RoutePreview: {routeId: string} | {route: Route; isSunsetPlanned?: boolean};
   DrawRoute: {center?: Position} | undefined;
   Guidance: undefined;
   HeartRateSettings: undefined;

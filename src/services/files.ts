@@ -2,6 +2,8 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Passes the file to `consume` in order, until it ends or `consume` returns false. */
+  readChunks(consume: (chunk: Uint8Array) => boolean): Promise<void>;
 }
 
 /** A file in the cache directory that is written in chunks and then shared. */

@@ -6,6 +6,25 @@ export interface SharedFile {
   chunks: Uint8Array[];
 }
 
+const READ_CHUNK_BYTES = 4_096;
+
+export function createPickedFile(name: string, bytes: Uint8Array): PickedFile {
+  return {
+    name,
+    sizeBytes: bytes.length,
+    readBytes: async () => bytes,
+    async readChunks(consume) {
+      let position = 0;
+      while (
+        position < bytes.length &&
+        consume(bytes.subarray(position, position + READ_CHUNK_BYTES))
+      ) {
+        position += READ_CHUNK_BYTES;
+      }
+    },
+  };
+}
+
 export class FakeFiles implements Files {
   /** What the picker returns; null dismisses it. */
   pickedFile: PickedFile | null = null;

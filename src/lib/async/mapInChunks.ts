@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import {yieldToEventLoop} from './yieldToEventLoop';
 
 const CHUNK_LENGTH = 40;
 
@@ -10,7 +11,7 @@ export async function mapInChunks<Item, Result>(
   const results: Result[] = [];
   for (const itemChunk of chunk(items, CHUNK_LENGTH)) {
     if (results.length > 0) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     results.push(...itemChunk.map(item => transform(item)));
   }

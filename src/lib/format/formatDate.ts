@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type {LocalDate} from '../../models/localDate';
+import type {DateRange, LocalDate} from '../../models/localDate';
 
 const DATE_PATTERNS = {
   /** Tuesday 12 January */
@@ -18,4 +18,8 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 
 export function formatDate(date: LocalDate, style: DateStyle): string {
   return dayjs(date).format(DATE_PATTERNS[style]);
+}
+
+export function formatDateRange({startDate, endDate}: DateRange): string {
+  return `${formatDate(startDate, 'dayMonthYear')} – ${formatDate(endDate, 'dayMonthYear')}`;
 }

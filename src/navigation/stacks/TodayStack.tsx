@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {ExportScreen} from '../../screens/export/ExportScreen';
 import {AboutScreen} from '../../screens/settings/AboutScreen';
 import {AppearanceScreen} from '../../screens/settings/AppearanceScreen';
 import {LicensesScreen} from '../../screens/settings/LicensesScreen';
@@ -19,6 +20,7 @@ export type TodayStackParams = {
   NotificationSettings: undefined;
   Permissions: undefined;
   SleepSource: undefined;
+  Export: undefined;
   Privacy: undefined;
   About: undefined;
   Licenses: undefined;
@@ -39,6 +41,7 @@ export function TodayStack(): ReactElement {
       />
       <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
       <Stack.Screen name="SleepSource" getComponent={() => SleepSourceScreen} />
+      <Stack.Screen name="Export" getComponent={() => ExportScreen} />
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />

@@ -7,6 +7,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Moon from 'lucide-react-native/icons/moon';
 import Palette from 'lucide-react-native/icons/palette';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,7 +24,7 @@ import {PremiumSettingsCard} from '../premium/PremiumSettingsCard';
 export function SettingsScreen({
   navigation,
 }: NativeStackScreenProps<TodayStackParams, 'Settings'>): ReactElement {
-  const {t} = useTranslation('settings');
+  const {t} = useTranslation(['settings', 'exports']);
   const [settings, saveSettings] = useSettings();
   const {preferredSleepSource, maximumHeartRateBpm} = settings;
   return (
@@ -85,6 +86,12 @@ export function SettingsScreen({
       </Card>
       <SectionTitle>{t('sections.data')}</SectionTitle>
       <Card variant="list">
+        <ListRow
+          icon={Share}
+          iconTone="positive"
+          title={t('exports:title')}
+          onPress={() => navigation.navigate('Export')}
+        />
         <ListRow
           icon={KeyRound}
           iconTone="positive"

@@ -9,6 +9,7 @@ import {formatDate} from '../../lib/format/formatDate';
 import type {RootScreenProps} from '../../navigation/routeParams';
 import {selectToday} from '../../store/clock/clockSlice';
 import {HEART_RATE_COLOR} from '../../themes/dataColors';
+import {WorkoutExportCard} from '../export/WorkoutExportCard';
 import {AnalysisCard} from './components/AnalysisCard';
 import {EffortCard} from './components/EffortCard';
 import {SummaryCard} from './components/SummaryCard';
@@ -69,6 +70,7 @@ export function WorkoutDetailScreen({
           />
         </TileRow>
       )}
+      <WorkoutExportCard detail={workout} />
       <WorkoutNotes workout={workout} />
     </StackScreen>
   );

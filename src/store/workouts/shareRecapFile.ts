@@ -1,5 +1,6 @@
 import {toByteArray} from 'base64-js';
 import type {RecapFileFormat} from '../../lib/recap/protocol';
+import {appendChunks, shareFile} from '../export/shareFile';
 import type {AppThunk} from '../storeTypes';
 
 const MIME_TYPES: Record<RecapFileFormat, string> = {
@@ -19,18 +20,12 @@ export function shareRecapFile(
 ): AppThunk<Promise<boolean>> {
   return async (_dispatch, _getState, {services}) => {
     try {
-      const file = await services.files.createTemporaryFile(
-        `${fileStem}.${format}`,
-        MIME_TYPES[format],
-      );
-      try {
-        for (const chunk of base64Chunks) {
-          await file.append(toByteArray(chunk));
-        }
-        await file.share();
-      } finally {
-        await file.remove();
-      }
+      await shareFile(services.files, {
+        fileName: `${fileStem}.${format}`,
+        mimeType: MIME_TYPES[format],
+        writeContent: append =>
+          appendChunks(append, base64Chunks.map(toByteArray)),
+      });
       return true;
     } catch (error) {
       services.crashReporter.record(error, 'shareRecapFile');

@@ -1,0 +1,4 @@
+/** Lets pending input and rendering run before the caller continues. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
