@@ -30,8 +30,8 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
     path: '#FAFCF9',
     label: '#5D6470',
     casing: '#FFFFFF',
-    heatmap: 'rgba(123, 77, 255, 0.24)',
-    faintHeatmap: 'rgba(123, 77, 255, 0.08)',
+    heatmap: 'rgba(123, 77, 255, 0.32)',
+    faintHeatmap: 'rgba(123, 77, 255, 0.11)',
   },
   dark: {
     land: '#1B1E24',
@@ -43,8 +43,8 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
     path: '#333C3D',
     label: '#A6ADB8',
     casing: '#0E1116',
-    heatmap: 'rgba(180, 140, 255, 0.28)',
-    faintHeatmap: 'rgba(180, 140, 255, 0.09)',
+    heatmap: 'rgba(180, 140, 255, 0.34)',
+    faintHeatmap: 'rgba(180, 140, 255, 0.12)',
   },
 };
 

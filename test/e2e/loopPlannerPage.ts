@@ -32,3 +32,13 @@ export async function previewLoop(
         .route,
   );
 }
+
+/** Drags the visible sheet by its handle; a negative `offsetY` raises it. */
+export async function dragSheet(page: Page, offsetY: number): Promise<void> {
+  const handle = page.getByLabel('Bottom sheet handle').filter({visible: true});
+  await handle.hover();
+  const {x, y, width, height} = (await handle.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 + offsetY, {steps: 10});
+  await page.mouse.up();
+}

@@ -99,6 +99,13 @@ test('no request holds a track, the heatmap or a health value', async () => {
       },
     },
     {name: 'snapSegment', data: {from: position, to: position, sport: 'run'}},
+    {
+      name: 'verifyPurchase',
+      data: {
+        store: 'appStore',
+        receipt: expect.stringMatching(/^\{"id":"granted"/),
+      },
+    },
     // The preview asks for these before the app starts, to lay its synthetic tracks on streets.
     {
       name: 'generateLoops',

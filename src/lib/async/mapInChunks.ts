@@ -1,7 +1,7 @@
-import chunk from 'lodash/chunk';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
-const CHUNK_LENGTH = 40;
+/** Less than one frame. */
+const CHUNK_DURATION_MS = 12;
 
 /** Like `Array.prototype.map`, but yields to the event loop between chunks, so that input stays responsive. */
 export async function mapInChunks<Item, Result>(
@@ -9,11 +9,13 @@ export async function mapInChunks<Item, Result>(
   transform: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const itemChunk of chunk(items, CHUNK_LENGTH)) {
-    if (results.length > 0) {
+  let chunkStartMs = Date.now();
+  for (const item of items) {
+    if (Date.now() - chunkStartMs >= CHUNK_DURATION_MS) {
       await yieldToEventLoop();
+      chunkStartMs = Date.now();
     }
-    results.push(...itemChunk.map(item => transform(item)));
+    results.push(transform(item));
   }
   return results;
 }

@@ -56,7 +56,7 @@ export function MapScreen({
   const [focusedPoi, setFocusedPoi] = useState<PointOfInterest | null>(null);
   const [loopOptions, setLoopOptions] = useState<LoopOptions | null>(null);
   const [plannerScene, setPlannerScene] = useState<PlannerScene | null>(null);
-  const [overlayHeight, setOverlayHeight] = useState(insets.tabBarBottom);
+  const [cardsHeight, setCardsHeight] = useState(0);
   const sheetLayout = useMapSheetLayout(PLANNER_SHEET_RATIO);
   const isPlanning = loopOptions !== null;
 
@@ -146,7 +146,9 @@ export function MapScreen({
         fittedBounds={plannerLayers.bounds}
         padding={{
           top: insets.top + MAP_HEADER_HEIGHT,
-          bottom: isPlanning ? sheetLayout.coveredHeight : overlayHeight,
+          bottom: isPlanning
+            ? sheetLayout.coveredHeight
+            : insets.tabBarBottom + cardsHeight,
           left: 0,
           right: 0,
         }}
@@ -171,8 +173,8 @@ export function MapScreen({
           camera={visibleArea?.camera ?? initialCamera}
           focusedPoi={focusedPoi}
           water={water}
-          coveredHeight={overlayHeight}
-          onCoveredHeightChange={setOverlayHeight}
+          cardsHeight={cardsHeight}
+          onCardsHeightChange={setCardsHeight}
           onFocusPoi={focusPoi}
           onLocate={locateUser}
           onLayersPress={() => setIsLayersDialogOpen(true)}

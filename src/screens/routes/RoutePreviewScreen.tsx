@@ -21,7 +21,13 @@ export function RoutePreviewScreen({
   const {currentData: savedRoute, error, refetch} = useGetRouteQuery(routeId);
   const route = savedRoute ?? unsavedRoute;
   if (route) {
-    return <RoutePreview route={route} isSaved={route === savedRoute} />;
+    return (
+      <RoutePreview
+        route={route}
+        isSaved={route === savedRoute}
+        isSunsetPlanned={'route' in params && params.isSunsetPlanned}
+      />
+    );
   }
   return (
     <StackScreen title={t('preview.title')}>

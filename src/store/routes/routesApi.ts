@@ -1,3 +1,4 @@
+import {decodePathPoints} from '../../../common/geometry/decodePathPoints';
 import {
   countDrawnRoutes,
   deleteRoute,
@@ -9,11 +10,12 @@ import {
 } from '../../db/user/routeRepository';
 import {FREE_DRAWN_ROUTE_COUNT} from '../../lib/entitlement/featureAccess';
 import {generateGpxChunks, GPX_MIME_TYPE} from '../../lib/gpx/writeGpx';
-import {createGpxTrack, getGpxFileName} from '../../lib/routes/routeGpx';
+import {getGpxFileName} from '../../lib/routes/getGpxFileName';
 import type {Route, RouteSummary} from '../../models/route';
 import {baseApi} from '../baseApi';
 import {createQueryFn} from '../createQueryFn';
 import {selectFeatureAccess} from '../entitlement/entitlementSelectors';
+import {appendChunks, shareFile} from '../export/shareFile';
 
 export const routesApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -63,18 +65,14 @@ export const routesApi = baseApi.injectEndpoints({
     }),
     shareRoute: build.mutation<null, Route>({
       queryFn: createQueryFn(async (route, {services}) => {
-        const file = await services.files.createTemporaryFile(
-          getGpxFileName(route.name),
-          GPX_MIME_TYPE,
-        );
-        try {
-          for (const chunk of generateGpxChunks([createGpxTrack(route)])) {
-            await file.append(chunk);
-          }
-          await file.share();
-        } finally {
-          await file.remove();
-        }
+        const chunks = generateGpxChunks([
+          {name: route.name, points: decodePathPoints(route)},
+        ]);
+        await shareFile(services.files, {
+          fileName: getGpxFileName(route.name),
+          mimeType: GPX_MIME_TYPE,
+          writeContent: append => appendChunks(append, chunks),
+        });
         return null;
       }),
     }),

@@ -25,9 +25,9 @@ interface ExploreOverlayProps {
   camera: MapCamera;
   focusedPoi: PointOfInterest | null;
   water: DrinkingWater;
-  /** The height of map that the cards at the bottom and the tab bar cover. */
-  coveredHeight: number;
-  onCoveredHeightChange: (height: number) => void;
+  /** The height of the cards above the tab bar. */
+  cardsHeight: number;
+  onCardsHeightChange: (height: number) => void;
   onFocusPoi: (poi: PointOfInterest | null) => void;
   onLocate: () => void;
   onLayersPress: () => void;
@@ -40,8 +40,8 @@ export function ExploreOverlay({
   camera,
   focusedPoi,
   water,
-  coveredHeight,
-  onCoveredHeightChange,
+  cardsHeight,
+  onCardsHeightChange,
   onFocusPoi,
   onLocate,
   onLayersPress,
@@ -64,7 +64,9 @@ export function ExploreOverlay({
         <>
           <View
             className="absolute right-3"
-            style={{bottom: coveredHeight + LOCATE_BUTTON_OFFSET}}>
+            style={{
+              bottom: insets.tabBarBottom + cardsHeight + LOCATE_BUTTON_OFFSET,
+            }}>
             <IconButton
               icon={LocateFixed}
               variant="floating"
@@ -74,10 +76,10 @@ export function ExploreOverlay({
           </View>
           <View
             pointerEvents="box-none"
-            className="absolute inset-x-0 bottom-0 gap-2 px-4"
-            style={{paddingBottom: insets.tabBarBottom}}
+            className="absolute inset-x-0 gap-2 px-4"
+            style={{bottom: insets.tabBarBottom}}
             onLayout={({nativeEvent: {layout}}) =>
-              layout.height > 0 && onCoveredHeightChange(layout.height)
+              layout.height > 0 && onCardsHeightChange(layout.height)
             }>
             {focusedPoi ? (
               <FocusedPoiCard

@@ -12,7 +12,7 @@ import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useRoutePredictor} from '../../../hooks/useRoutePredictor';
 import {toText} from '../../../lib/format/quantity';
-import type {LoopCard} from '../../../lib/loops/chooseLoopCards';
+import type {LoopCard, MissingCard} from '../../../lib/loops/chooseLoopCards';
 import {useServices} from '../../../services/ServicesContext';
 import {useTheme} from '../../../themes/ThemeProvider';
 import {LoopCardRow} from './LoopCardRow';
@@ -77,11 +77,22 @@ export function LoopCardList({
       : t('cards.numbered', {number: precedingCardCount + index + 1});
   }
 
+  function explainMissingCard({label, reason}: MissingCard): string {
+    const values = {label: t(`cards.labels.${label}`)};
+    if (reason === 'duplicate') {
+      return t('cards.duplicate', values);
+    }
+    return includeViewpoint && !isViewpointMissing
+      ? t('cards.missingAtSunset', values)
+      : t(`cards.missing.${label}`);
+  }
+
   function previewLoop({id, label, path}: LoopCard): void {
     const name = t(`cards.routeNames.${label ?? 'plain'}`, {
       distance: toText(formatDistance(path.distanceM)),
     });
     navigation.navigate('RoutePreview', {
+      isSunsetPlanned: includeViewpoint,
       route: {
         ...path,
         id,
@@ -107,14 +118,10 @@ export function LoopCardList({
         />
       ))}
       {isFirstPage &&
-        missingCards.map(({label, reason}) => (
+        missingCards.map(missingCard => (
           <Note
-            key={label}
-            text={
-              reason === 'noMatch'
-                ? t(`cards.missing.${label}`)
-                : t('cards.duplicate', {label: t(`cards.labels.${label}`)})
-            }
+            key={missingCard.label}
+            text={explainMissingCard(missingCard)}
           />
         ))}
       <View className="flex-row flex-wrap gap-1.5">

@@ -84,6 +84,8 @@ export function LoopPlanner({
 
   const isLocationMissing =
     start === null && userPosition.status !== 'locating';
+  // Until the history has loaded, a missing speed may still arrive.
+  const isSpeedRequired = targetDistanceM === null && tracks !== null;
   return (
     <>
       <View
@@ -117,26 +119,27 @@ export function LoopPlanner({
         surface="card"
         bottomInset={insets.bottom}
         onClose={onClose}>
-        <LoopControls
-          options={options}
-          size={size}
-          onChange={changes => onOptionsChange({...options, ...changes})}
-        />
         {isLocationMissing ? (
           <LocationNotice {...userPosition} />
         ) : (
           <>
-            {tracks && (
+            <LoopControls
+              options={options}
+              size={size}
+              onChange={changes => onOptionsChange({...options, ...changes})}
+            />
+            {!isSpeedRequired && (
+              <LoopCardList options={options} results={results} />
+            )}
+            {(isSpeedRequired || results.loops) && (
               <View className="px-2">
                 <ManualSpeedRow sport={options.sport} />
+                {isSpeedRequired && (
+                  <Text variant="caption" tone="muted">
+                    {t('planner.needsPace')}
+                  </Text>
+                )}
               </View>
-            )}
-            {targetDistanceM === null && tracks ? (
-              <Text tone="muted" className="px-2 py-1">
-                {t('planner.needsPace')}
-              </Text>
-            ) : (
-              <LoopCardList options={options} results={results} />
             )}
           </>
         )}

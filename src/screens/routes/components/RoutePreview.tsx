@@ -30,12 +30,15 @@ const PREVIEW_SHEET_RATIO = 0.54;
 interface RoutePreviewProps {
   route: Route;
   isSaved: boolean;
+  /** Puts the sunset timing before the other details. */
+  isSunsetPlanned?: boolean;
 }
 
 /** Reversing changes what is shown, shared and navigated. It never changes a route that is already saved. */
 export function RoutePreview({
   route: forwardRoute,
   isSaved,
+  isSunsetPlanned = false,
 }: RoutePreviewProps): ReactElement {
   const {t} = useTranslation(['routes', 'common']);
   const insets = useScreenInsets();
@@ -62,6 +65,13 @@ export function RoutePreview({
     );
   }
 
+  const sunsetCard = sunsetPlan && (
+    <SunsetCard
+      plan={sunsetPlan}
+      routeName={route.name}
+      onReminderSet={() => !isSaved && handleSave()}
+    />
+  );
   const subtitleParts = [
     t(`common:sports.${route.sport}`),
     t(`routeTypes.${route.routeType}`),
@@ -98,16 +108,11 @@ export function RoutePreview({
               }
             />
           </RouteSummaryCard>
-          {sunsetPlan && (
-            <SunsetCard
-              plan={sunsetPlan}
-              routeName={route.name}
-              onReminderSet={() => !isSaved && handleSave()}
-            />
-          )}
+          {isSunsetPlanned && sunsetCard}
           <ElevationCard path={route} />
           <SurfaceCard path={route} />
           <RoutePoisCard path={route} />
+          {!isSunsetPlanned && sunsetCard}
         </View>
       </MapSheet>
       <View
