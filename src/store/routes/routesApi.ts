@@ -1,4 +1,3 @@
-import {decodePathPoints} from '../../../common/geometry/decodePathPoints';
 import {
   countDrawnRoutes,
   deleteRoute,
@@ -10,7 +9,7 @@ import {
 } from '../../db/user/routeRepository';
 import {FREE_DRAWN_ROUTE_COUNT} from '../../lib/entitlement/featureAccess';
 import {generateGpxChunks, GPX_MIME_TYPE} from '../../lib/gpx/writeGpx';
-import {getGpxFileName} from '../../lib/routes/getGpxFileName';
+import {createGpxTrack, getGpxFileName} from '../../lib/routes/routeGpx';
 import type {Route, RouteSummary} from '../../models/route';
 import {baseApi} from '../baseApi';
 import {createQueryFn} from '../createQueryFn';
@@ -65,9 +64,7 @@ export const routesApi = baseApi.injectEndpoints({
     }),
     shareRoute: build.mutation<null, Route>({
       queryFn: createQueryFn(async (route, {services}) => {
-        const chunks = generateGpxChunks([
-          {name: route.name, points: decodePathPoints(route)},
-        ]);
+        const chunks = generateGpxChunks([createGpxTrack(route)]);
         await shareFile(services.files, {
           fileName: getGpxFileName(route.name),
           mimeType: GPX_MIME_TYPE,

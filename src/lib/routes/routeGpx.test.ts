@@ -1,4 +1,4 @@
-import {getGpxFileName} from './getGpxFileName';
+import {getGpxFileName} from './routeGpx';
 
 test.each([
   ['Königstuhl, 10 km', 'Königstuhl-10-km.gpx'],

@@ -1,6 +1,14 @@
+import {decodePathPoints} from '../../../common/geometry/decodePathPoints';
+import type {Route} from '../../models/route';
+import type {GpxOutputTrack} from '../gpx/writeGpx';
+
 const MAX_FILE_STEM_LENGTH = 50;
 /** Everything but letters and digits, which covers path separators and reserved characters. */
 const FILE_NAME_SEPARATORS = /[^\p{L}\p{M}\p{N}]+/u;
+
+export function createGpxTrack(route: Route): GpxOutputTrack {
+  return {name: route.name, points: decodePathPoints(route)};
+}
 
 export function getGpxFileName(routeName: string): string {
   const words = routeName
