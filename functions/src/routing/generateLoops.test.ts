@@ -173,6 +173,16 @@ test('a spur is not used to reach the exact target', () => {
   );
 });
 
+test('a spur that ends in a small ring is not used either', () => {
+  const drawing = `
+    S---------A
+    |         |
+${'    |         |\n'.repeat(8)}    C---------BW
+               XY`;
+  const options = {drawing, ways: {SABCS: {}, BW: {}, WXYW: {}}};
+  expect(listVisitedLetters(options, 4_430)).toBe('ABCS');
+});
+
 test('a viewpoint at the end of a spur is visited with a U-turn', () => {
   const drawing = `
     S----A

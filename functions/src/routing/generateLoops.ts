@@ -6,8 +6,9 @@ import {getNodePoint} from './graph/arcPoints';
 import {removeDeadEnds, type NodeSet} from './graph/components';
 import {roundCoordinate} from './graph/edgePoints';
 import {findEdgesNear, MAX_CONNECTOR_LENGTH_M} from './graph/findEdgesNear';
+import {insertEntryNode} from './graph/listEntries';
 import {loadGraph} from './graph/loadGraph';
-import {splitEdge} from './graph/splitEdge';
+
 import {getRegionAt, loadRoutingArea} from './loadRoutingArea';
 import type {Loop} from './loops/evaluateLoop';
 import {findOutAndBack} from './loops/findOutAndBack';
@@ -83,9 +84,8 @@ export function generateLoops(
     );
   }
 
-  const {location, component} = entry;
-  const startNode = splitEdge(graph, location.edge, location);
-  component[startNode] = 1;
+  const {component} = entry;
+  const startNode = insertEntryNode(graph, entry);
   const entryPoint = getNodePoint(graph, startNode);
   const startPoint = {
     lat: roundCoordinate(start.lat),

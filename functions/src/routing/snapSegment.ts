@@ -6,11 +6,11 @@ import type {Path, SnapSegmentRequest} from '../../../common/schemas/routing';
 import type {MapStore} from '../mapStore/mapStore';
 import {ServiceError} from '../serviceError';
 import {getNodePoint} from './graph/arcPoints';
-import {containsEdge, type NodeSet} from './graph/components';
+import {containsEdge} from './graph/components';
 import {findEdgesNear} from './graph/findEdgesNear';
-import {listEntries, type Entry} from './graph/listEntries';
+import {insertEntryNode, listEntries, type Entry} from './graph/listEntries';
 import type {RoadGraph} from './graph/roadGraph';
-import {splitEdge} from './graph/splitEdge';
+
 import {getRegionAt, loadRoutingArea} from './loadRoutingArea';
 import {createPath} from './path/createPath';
 import {ShortestPathTree} from './search/shortestPathTree';
@@ -36,19 +36,6 @@ function findSharedEntry(
   return null;
 }
 
-function insertNearestNode(
-  graph: RoadGraph,
-  position: Position,
-  component: NodeSet,
-): number {
-  const location = findEdgesNear(graph, position).find(({edge}) =>
-    containsEdge(graph, component, edge),
-  )!;
-  const node = splitEdge(graph, location.edge, location);
-  component[node] = 1;
-  return node;
-}
-
 /** The path between the points of the network that are nearest to `from` and `to`. It has no connectors. */
 export function snapSegment(
   store: MapStore,
@@ -71,8 +58,12 @@ export function snapSegment(
     );
   }
 
-  const fromNode = insertNearestNode(graph, from, entry.component);
-  const toNode = insertNearestNode(graph, to, entry.component);
+  const fromNode = insertEntryNode(graph, entry);
+  // Located again, since inserting the first node may have split the edge nearest to `to`.
+  const toLocation = findEdgesNear(graph, to).find(({edge}) =>
+    containsEdge(graph, entry.component, edge),
+  )!;
+  const toNode = insertEntryNode(graph, {...entry, location: toLocation});
   const tree = new ShortestPathTree(graph);
   tree.grow({
     root: fromNode,

@@ -44,7 +44,7 @@ function getMinDistanceM(
   return (tailDistanceM + headDistanceM - graph.edgeLengthsM[edge]) / 2;
 }
 
-export function locateOnEdge(
+function locateOnEdge(
   graph: RoadGraph,
   edge: number,
   position: Position,

@@ -2,6 +2,7 @@ import type {Position} from '../../../../common/schemas/position';
 import {containsEdge, findComponent, type NodeSet} from './components';
 import {findEdgesNear, type EdgeLocation} from './findEdgesNear';
 import {getForwardArc, type RoadGraph} from './roadGraph';
+import {splitEdge} from './splitEdge';
 
 const MAX_COMPONENT_COUNT = 16;
 
@@ -36,4 +37,14 @@ export function* listEntries(
     }
     locations = locations.filter(other => !component[getRoot(other)]);
   }
+}
+
+/** Returns the node at the entry's location, which joins the graph and the entry's component if it is new. */
+export function insertEntryNode(
+  graph: RoadGraph,
+  {location, component}: Entry,
+): number {
+  const node = splitEdge(graph, location.edge, location);
+  component[node] = 1;
+  return node;
 }

@@ -119,5 +119,5 @@ export function closeLoop(search: LoopSearch, openLoop: OpenLoop): Loop[] {
       break;
     }
   }
-  return loops;
+  return loops.filter(loop => !loop.hasLaps);
 }

@@ -4,6 +4,7 @@ import {getPathCost} from '../search/arcCosts';
 import {getWeighting, type Preference} from '../search/weighting';
 import {getScore, type LoopMeasures} from './loopScore';
 import type {LoopSearch} from './loopSearch';
+import {measureRepeats} from './measureRepeats';
 import {sumSweptAreasM2} from './sweptArea';
 
 const SAMPLES_PER_WORK_UNIT = 1.5;
@@ -12,26 +13,10 @@ export interface Loop extends LoopMeasures {
   arcs: readonly number[];
   arcOverlapsM: readonly number[];
   repeatedEdges: ReadonlySet<number>;
+  hasLaps: boolean;
   /** The preference that found the loop. Its score uses `quiet`, so that all scores compare. */
   preference: Preference;
   score: number;
-}
-
-function findRepeatedEdges(
-  {isEdgeVisited}: LoopSearch,
-  arcs: readonly number[],
-): Set<number> {
-  const repeatedEdges = new Set<number>();
-  for (const arc of arcs) {
-    if (isEdgeVisited[getEdge(arc)]) {
-      repeatedEdges.add(getEdge(arc));
-    }
-    isEdgeVisited[getEdge(arc)] = 1;
-  }
-  for (const arc of arcs) {
-    isEdgeVisited[getEdge(arc)] = 0;
-  }
-  return repeatedEdges;
 }
 
 /** Equal for a loop and its reverse. */
@@ -52,11 +37,10 @@ export function evaluateLoop(
   const distanceM = getArcsLengthM(graph, arcs) + connectorsM;
   const arcOverlapsM = overlapMeter.measureOverlapsM(arcs, connectorM);
   search.workCount += overlapMeter.sampleCount / SAMPLES_PER_WORK_UNIT;
-  const repeatedEdges = findRepeatedEdges(search, arcs);
-  const repeatedArcs =
-    repeatedEdges.size > 0
-      ? arcs.filter(arc => repeatedEdges.has(getEdge(arc)))
-      : [];
+  const {repeatedEdges, repeatedM, spurM, hasLaps} = measureRepeats(
+    search,
+    arcs,
+  );
   const measures: LoopMeasures = {
     distanceM,
     distanceErrorRatio: Math.abs(distanceM / targetDistanceM - 1),
@@ -64,7 +48,8 @@ export function evaluateLoop(
       getPathCost(graph, getWeighting(graph.sport, 'quiet'), arcs) +
       connectorsM,
     areaM2: Math.abs(sumSweptAreasM2(graph, arcs)),
-    repeatedM: getArcsLengthM(graph, repeatedArcs) + connectorsM,
+    repeatedM: repeatedM + connectorsM,
+    spurM,
     overlapM: sum(arcOverlapsM) + connectorsM,
   };
   return {
@@ -72,6 +57,7 @@ export function evaluateLoop(
     arcs,
     arcOverlapsM,
     repeatedEdges,
+    hasLaps,
     preference,
     score: getScore(measures),
   };

@@ -6,6 +6,9 @@ const MAX_DISTANCE_ERROR_RATIO = LOOP_DISTANCE_TOLERANCE - 0.001;
 const MAX_CIRCUIT_REPEATED_RATIO = 0.098;
 const MAX_CIRCUIT_OVERLAP_RATIO = 0.14;
 
+/** Shorter spurs come from the way that junctions are mapped. */
+const MAX_IGNORED_SPUR_M = 15;
+
 /** Added to the cost of each metre that overlaps, or repeats, another part of the loop. */
 export const OVERLAP_WEIGHT = 3;
 export const REPEAT_WEIGHT = 2;
@@ -14,8 +17,9 @@ const ROUNDNESS_WEIGHT = 0.9;
 
 /** These steps exceed the usual range of the other terms, so that they rank first. */
 const INEXACT_DISTANCE_STEP = 2;
+const SPUR_STEP = 2.5;
 const NON_CIRCUIT_STEP = 4;
-const OUT_OF_TOLERANCE_STEP = 12;
+const OUT_OF_TOLERANCE_STEP = 15;
 const OUT_OF_TOLERANCE_WEIGHT = 30;
 
 export interface LoopMeasures {
@@ -26,6 +30,7 @@ export interface LoopMeasures {
   /** Absolute area enclosed by the loop's nodes. */
   areaM2: number;
   repeatedM: number;
+  spurM: number;
   overlapM: number;
 }
 
@@ -42,6 +47,14 @@ export function isCircuit({
     repeatedM <= MAX_CIRCUIT_REPEATED_RATIO * distanceM &&
     overlapM <= MAX_CIRCUIT_OVERLAP_RATIO * distanceM
   );
+}
+
+function hasSpur({spurM}: LoopMeasures): boolean {
+  return spurM > MAX_IGNORED_SPUR_M;
+}
+
+export function isCleanCircuit(measures: LoopMeasures): boolean {
+  return isCircuit(measures) && !hasSpur(measures);
 }
 
 export function isExactCircuit(measures: LoopMeasures): boolean {
@@ -85,6 +98,7 @@ export function getScore(measures: LoopMeasures): number {
     cost + OVERLAP_WEIGHT * overlapM + REPEAT_WEIGHT * repeatedM;
   return (
     estimateScore(penalizedCost, distanceM, distanceErrorRatio, areaM2) +
-    (isCircuit(measures) ? 0 : NON_CIRCUIT_STEP)
+    (isCircuit(measures) ? 0 : NON_CIRCUIT_STEP) +
+    (hasSpur(measures) ? SPUR_STEP : 0)
   );
 }

@@ -9,7 +9,7 @@ import {
 } from './distinctLoops';
 import type {Loop} from './evaluateLoop';
 import {listFurtherSeeds, listInitialSeeds} from './listWaypointSeeds';
-import {isCircuit, isExactCircuit, isWithinTolerance} from './loopScore';
+import {isCleanCircuit, isExactCircuit, isWithinTolerance} from './loopScore';
 import type {LoopSearch} from './loopSearch';
 import {reopenLoop} from './reopenLoop';
 
@@ -66,7 +66,7 @@ function getProgress(search: LoopSearch, loops: readonly Loop[]): Progress {
   return {
     loops: union(sortedLoops.slice(0, SURVIVOR_COUNT), distinct.loops),
     parents: distinct.loops.slice(0, PARENTS_PER_ROUND),
-    circuitCount: candidates.filter(isCircuit).length,
+    circuitCount: candidates.filter(isCleanCircuit).length,
     isAdequate:
       candidates.length >= MIN_CANDIDATE_COUNT && isExactCircuit(candidates[0]),
   };

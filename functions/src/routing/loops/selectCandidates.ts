@@ -6,7 +6,7 @@ import {
   MIN_CANDIDATE_COUNT,
 } from './distinctLoops';
 import type {Loop} from './evaluateLoop';
-import {isCircuit, isWithinTolerance} from './loopScore';
+import {isCircuit, isCleanCircuit, isWithinTolerance} from './loopScore';
 import type {LoopProblem} from './loopSearch';
 
 /** Loops that differ this much are taken before closer variants, which spreads the candidates out. */
@@ -39,7 +39,7 @@ export function selectCandidates(
   loopsByOption: readonly Loop[][],
 ): Loop[] {
   const loops = rankLoops(generalLoops);
-  const circuits = loops.filter(isCircuit);
+  const circuits = loops.filter(isCleanCircuit);
   const distinct = new DistinctLoops(problem);
   const rankedLoopsByOption = loopsByOption.map(rankLoops);
   // One loop for each option comes first, so that none is crowded out by similar loops of another.
@@ -68,7 +68,7 @@ export function selectCandidates(
     PREFERRED_SHARED_RATIO,
   );
   distinct.addLoops(circuits, MAX_SHARED_RATIO);
-  // Loops with a shared stem only make up for a shortage of circuits.
+  // Loops with a shared stem or a spur only make up for a shortage of circuits.
   distinct.addLoops(
     loops,
     MAX_SHARED_RATIO,
