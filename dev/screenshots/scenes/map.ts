@@ -1,10 +1,6 @@
 import type {Page} from 'playwright-core';
 import {findText, pressButton, pressTab} from '../../../test/e2e/previewPage';
-import {
-  dragSheet,
-  findLoopCards,
-  previewLoop,
-} from '../../../test/e2e/loopPlannerPage';
+import {findLoopCards, previewLoop} from '../../../test/e2e/loopPlannerPage';
 import type {Scene} from '../scene';
 
 /** Waits for the loops and for the map's tiles. */
@@ -74,8 +70,6 @@ export const scenes: Scene[] = [
       await capture('sights-sunset');
       await previewLoop(page, 0);
       await capture('preview');
-      await dragSheet(page, -400);
-      await capture('preview-expanded');
       await pressButton(page, /^Save$/);
       await pressButton(page, 'Rename');
       await capture('rename');
