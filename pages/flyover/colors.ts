@@ -39,7 +39,7 @@ const DUSK_COLORS: FlyoverColors = {
   wood: '#21463F',
   park: '#2C5848',
   water: '#2B69A3',
-  building: '#7A8099',
+  building: '#666C88',
   street: '#858CA3',
   majorRoad: '#D9B074',
   path: 'rgba(150, 175, 170, 0.4)',

@@ -8,6 +8,7 @@ import {getTileBounds} from '../../common/geometry/tiles';
 import {
   MAX_ZOOM_BY_LAYER,
   TERRAIN_TILE_SIZE,
+  type VectorLayerName,
 } from '../../common/schemas/mapTiles';
 import type {TileCoordinate} from '../../common/schemas/position';
 import type {FlyoverCoverage} from '../../src/lib/flyover/protocol';
@@ -56,71 +57,73 @@ function createExtentSource(tiles: TileCoordinate[]): SourceSpecification {
   };
 }
 
-/** Keeps a line's width on the ground constant, so that draped tiles match whichever zoom they were drawn at. */
-function getGroundWidth(
-  widthAtZoom14: ExpressionSpecification,
-): ExpressionSpecification {
+/**
+ * Keeps a line's width on the ground constant, so that draped tiles match whichever zoom they were drawn at.
+ * It must not depend on the feature: MapLibre stops scaling such a width one zoom above the tile's.
+ */
+function getGroundWidth(widthAtZoom14: number): ExpressionSpecification {
   return [
     'interpolate',
     ['exponential', 2],
     ['zoom'],
     6,
-    ['/', widthAtZoom14, 2 ** 8],
+    widthAtZoom14 / 2 ** 8,
     18,
-    ['*', widthAtZoom14, 2 ** 4],
+    widthAtZoom14 * 2 ** 4,
   ];
 }
 
-function createGroundLayers(
+function createLandcoverLayer(
   source: VectorSourceName,
-  colors: FlyoverColors,
-): LayerSpecification[] {
-  const {urban, farmland, grass, rock, wood, park} = colors;
-  return [
-    {
-      id: `${source}-landcover`,
-      source,
-      'source-layer': 'landcover',
-      type: 'fill',
-      paint: {
-        'fill-antialias': false,
-        'fill-color': [
-          'match',
-          CLASS,
-          'urban',
-          urban,
-          'farmland',
-          farmland,
-          'grass',
-          grass,
-          'rock',
-          rock,
-          'wood',
-          wood,
-          park,
-        ],
-      },
+  {urban, farmland, grass, rock, wood, park}: FlyoverColors,
+): LayerSpecification {
+  return {
+    id: `${source}-landcover`,
+    source,
+    'source-layer': 'landcover',
+    type: 'fill',
+    paint: {
+      'fill-antialias': false,
+      'fill-color': [
+        'match',
+        CLASS,
+        'urban',
+        urban,
+        'farmland',
+        farmland,
+        'grass',
+        grass,
+        'rock',
+        rock,
+        'wood',
+        wood,
+        park,
+      ],
     },
-  ];
+  };
 }
 
-function createLineLayers(
+function createWaterAndRoadLayers(
   source: VectorSourceName,
   colors: FlyoverColors,
 ): LayerSpecification[] {
-  const layout = {'line-cap': 'round', 'line-join': 'round'} as const;
+  const createLineLayer = (
+    sourceLayer: VectorLayerName,
+    classes: string[],
+    color: string,
+    widthAtZoom14: number,
+  ): LayerSpecification => ({
+    id: `${source}-${classes[0]}`,
+    source,
+    'source-layer': sourceLayer,
+    type: 'line',
+    filter: ['in', CLASS, ['literal', classes]],
+    layout: {'line-cap': 'round', 'line-join': 'round'},
+    paint: {'line-color': color, 'line-width': getGroundWidth(widthAtZoom14)},
+  });
   return [
-    {
-      id: `${source}-waterway`,
-      source,
-      'source-layer': 'waterway',
-      type: 'line',
-      layout,
-      paint: {
-        'line-color': colors.water,
-        'line-width': getGroundWidth(['match', CLASS, 'river', 3.5, 1]),
-      },
-    },
+    createLineLayer('waterway', ['stream'], colors.water, 0.8),
+    createLineLayer('waterway', ['river'], colors.water, 3),
     {
       id: `${source}-water`,
       source,
@@ -128,39 +131,11 @@ function createLineLayers(
       type: 'fill',
       paint: {'fill-color': colors.water},
     },
-    {
-      id: `${source}-road`,
-      source,
-      'source-layer': 'road',
-      type: 'line',
-      layout,
-      paint: {
-        'line-color': [
-          'match',
-          CLASS,
-          ['motorway', 'major'],
-          colors.majorRoad,
-          ['street', 'service', 'cycleway'],
-          colors.street,
-          'rail',
-          colors.rail,
-          colors.path,
-        ],
-        'line-width': getGroundWidth([
-          'match',
-          CLASS,
-          'motorway',
-          4.5,
-          'major',
-          3.6,
-          'street',
-          2.6,
-          'path',
-          0.6,
-          1,
-        ]),
-      },
-    },
+    createLineLayer('road', ['path', 'track'], colors.path, 0.7),
+    createLineLayer('road', ['rail'], colors.rail, 1),
+    createLineLayer('road', ['service', 'cycleway'], colors.street, 1),
+    createLineLayer('road', ['street'], colors.street, 2.3),
+    createLineLayer('road', ['major', 'motorway'], colors.majorRoad, 3.6),
   ];
 }
 
@@ -205,8 +180,8 @@ export function createStyle(
       },
       ...(hasHorizon
         ? [
-            ...createGroundLayers('horizon', colors),
-            ...createLineLayers('horizon', colors),
+            createLandcoverLayer('horizon', colors),
+            ...createWaterAndRoadLayers('horizon', colors),
           ]
         : []),
       // Hides the horizon's coarse shapes where detailed ones follow.
@@ -216,7 +191,7 @@ export function createStyle(
         source: 'detailExtent',
         paint: {'fill-antialias': false, 'fill-color': colors.land},
       },
-      ...createGroundLayers('detail', colors),
+      createLandcoverLayer('detail', colors),
       {
         id: 'shading',
         type: 'hillshade',
@@ -230,7 +205,7 @@ export function createStyle(
           'hillshade-accent-color': 'transparent',
         },
       },
-      ...createLineLayers('detail', colors),
+      ...createWaterAndRoadLayers('detail', colors),
       {
         id: 'buildings',
         type: 'fill-extrusion',

@@ -109,8 +109,8 @@ export function drawRoute(
     context,
     tracePaths([runner, ...points.slice(passedCount)]).visible,
     colors.route,
-    2.5,
-    0.55,
+    3,
+    0.7,
   );
   const passedPoints = [...points.slice(0, passedCount), runner];
   const passed = tracePaths(passedPoints);

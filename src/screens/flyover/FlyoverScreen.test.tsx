@@ -109,6 +109,15 @@ test('scrubbing holds the flight, seeks and resumes', async () => {
   ]);
 });
 
+test('the page receives no text about the workout that it could take for markup', async () => {
+  const {scene} = (await startFlyover()).find(({type}) => type === 'showScene');
+  const texts: string[] = [];
+  JSON.stringify(scene, (_, value) =>
+    typeof value === 'string' ? texts.push(value) : value,
+  );
+  expect(texts).toEqual(['light']);
+});
+
 test('plays again from the start', async () => {
   const appMessages = await startFlyover();
   await sendPageMessages(
