@@ -100,7 +100,7 @@ export class FakeHealthKitStore {
     if (this.isLocked || !answer) {
       throw new Error(
         this.isLocked
-          ? 'Protected health data is inaccessible'
+          ? 'Error Domain=com.apple.healthkit Code=6 "Protected health data is inaccessible"'
           : 'Authorization not determined',
       );
     }

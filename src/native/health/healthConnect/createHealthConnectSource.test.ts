@@ -25,10 +25,8 @@ import {
 } from '../../../../test/native/sampleRecords';
 import {HOUR_MS, MINUTE_MS} from '../../../lib/time/durations';
 import {HEALTH_RECORD_TYPES} from '../../../models/healthRecords';
-import {
-  BackgroundReadDeniedError,
-  createHealthConnectSource,
-} from './createHealthConnectSource';
+import {HealthStoreInaccessibleError} from '../../../services/healthStoreInaccessibleError';
+import {createHealthConnectSource} from './createHealthConnectSource';
 
 jest.mock('react-native-health-connect', () =>
   require('../../../../test/native/fakeHealthConnect').createHealthConnectModule(),
@@ -85,7 +83,7 @@ describe('access', () => {
     healthConnectStore.grants.delete('BackgroundAccessPermission');
     AppState.currentState = 'background';
     await expect(readAllRecords(source, 'sleepSamples')).rejects.toThrow(
-      BackgroundReadDeniedError,
+      HealthStoreInaccessibleError,
     );
   });
 

@@ -11,6 +11,7 @@ import {z} from 'zod';
 import {defineStoredValue} from '../../../db/storedValue';
 import type {HealthRecordType} from '../../../models/healthRecords';
 import type {HealthSource} from '../../../services/healthSource';
+import {HealthStoreInaccessibleError} from '../../../services/healthStoreInaccessibleError';
 import type {KeyValueStorage} from '../../../services/storage';
 import type {Clock} from '../../../services/system';
 import {combineRecordReaders, type RecordReaders} from '../recordReader';
@@ -40,16 +41,6 @@ const storedRequestedTypes = defineStoredValue(
   1,
   z.array(z.string()),
 );
-
-export class BackgroundReadDeniedError extends Error {
-  override name = 'BackgroundReadDeniedError';
-
-  constructor() {
-    super(
-      'Reading while AppState is background requires READ_HEALTH_DATA_IN_BACKGROUND',
-    );
-  }
-}
 
 function createReaders(clock: Clock): RecordReaders {
   return {
@@ -106,7 +97,9 @@ async function isReadable(type: HealthRecordType): Promise<boolean> {
     AppState.currentState === 'background' &&
     !grants.includes('BackgroundAccessPermission')
   ) {
-    throw new BackgroundReadDeniedError();
+    throw new HealthStoreInaccessibleError(
+      'Reading while AppState is background requires READ_HEALTH_DATA_IN_BACKGROUND',
+    );
   }
   return true;
 }

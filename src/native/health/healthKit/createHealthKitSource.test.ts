@@ -23,6 +23,7 @@ import {
 } from '../../../lib/sources/getSourceName';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../lib/time/durations';
 import {HEALTH_RECORD_TYPES} from '../../../models/healthRecords';
+import {HealthStoreInaccessibleError} from '../../../services/healthStoreInaccessibleError';
 import {createHealthKitSource} from './createHealthKitSource';
 
 jest.mock('@kingstinct/react-native-healthkit', () =>
@@ -76,7 +77,7 @@ describe('access', () => {
     const cursor = await source.createCursor('sleepSamples');
     healthKitStore.isLocked = true;
     await expect(source.readChanges('sleepSamples', cursor)).rejects.toThrow(
-      'inaccessible',
+      HealthStoreInaccessibleError,
     );
   });
 

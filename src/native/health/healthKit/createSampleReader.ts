@@ -7,6 +7,7 @@ import type {
 import type {Clock} from '../../../services/system';
 import type {RecordReader} from '../recordReader';
 import type {SampleQueries} from './sampleQueries';
+import {withLockDetection} from './withLockDetection';
 
 function createStartFilter(
   startMs: number,
@@ -66,7 +67,7 @@ export function createSampleReader<
     };
   }
 
-  return {
+  return withLockDetection<Type>({
     async getOldestRecordTimeMs() {
       const samples = await querySorted({limit: 1, ascending: true});
       return samples.at(0)?.startDate.getTime() ?? null;
@@ -114,5 +115,5 @@ export function createSampleReader<
         hasMore: changeCount >= pageSize,
       };
     },
-  };
+  });
 }
