@@ -55,6 +55,19 @@ test('the background task has the identifier that the library registers', () => 
   expect(info.BGTaskSchedulerPermittedIdentifiers).toContain(identifier);
 });
 
+test('the scene manifest names a class that the app defines', () => {
+  const [{UISceneDelegateClassName}] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const className = UISceneDelegateClassName.replace(
+    '$(PRODUCT_MODULE_NAME).',
+    '',
+  );
+  expect(readProjectFile('ios/Wakemile/AppDelegate.swift')).toContain(
+    `class ${className}: ExpoAppSceneDelegate`,
+  );
+});
+
 test('settings and drafts stay in the backup', () => {
   expect(info.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
