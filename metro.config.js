@@ -8,4 +8,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: true, inlineRequires: true},
 });
 
-module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: false,
+});

@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {createTestServices} from '../test/createTestServices';
 import {renderApp} from '../test/renderApp';
 import {App} from './App';
@@ -58,4 +59,16 @@ test.each([
   await act(async () => services.notifications.presses.emit(target));
 
   expect(navigationRef.getCurrentRoute().name).toBe(routeName);
+});
+
+test('a tap on a widget returns to Today', async () => {
+  const services = await createTestServices();
+  await renderApp(services);
+  await screen.findByText('No health data yet');
+  await act(async () => navigationRef.navigate('HeartRateSettings'));
+
+  const [, handleUrl] = Linking.addEventListener.mock.calls.at(-1);
+  await act(async () => handleUrl({url: 'wakemile://today'}));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Today');
 });

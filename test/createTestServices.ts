@@ -15,6 +15,8 @@ import {
   FakeKeyValueStorage,
   FakePermissions,
 } from './fakes/fakeSystem';
+import {FakeWatch} from './fakes/fakeWatch';
+import {FakeWidgets} from './fakes/fakeWidgets';
 import {SqlJsDriver} from './fakes/sqlJsDriver';
 
 export const TEST_NOW_MS = Date.parse('2027-01-12T10:00:00Z');
@@ -53,6 +55,8 @@ export async function createTestServices(
     pushChannel: new FakePushChannel(),
     speech: new FakeSpeech(),
     sqlDriver: new SqlJsDriver(await initSqlJs()),
+    watch: new FakeWatch(),
+    widgets: new FakeWidgets(),
     components: {
       DatePicker: renderNothing,
       Gradient: renderNothing,

@@ -6,6 +6,8 @@ import {FakeLocation} from '../../test/fakes/fakeLocation';
 import {FakeNotifications} from '../../test/fakes/fakeNotifications';
 import {FakeSpeech} from '../../test/fakes/fakeSpeech';
 import {FakeConnectivity, FakePermissions} from '../../test/fakes/fakeSystem';
+import {FakeWatch} from '../../test/fakes/fakeWatch';
+import {FakeWidgets} from '../../test/fakes/fakeWidgets';
 import {createEmulatorClient} from '../createEmulatorClient';
 import {createBrowserSqlDriver} from '../fakes/createBrowserSqlDriver';
 import {FakeBrowserFiles} from '../fakes/fakeBrowserFiles';
@@ -32,6 +34,8 @@ export interface PreviewServices extends Services {
   permissions: FakePermissions;
   pushChannel: FakePushChannel;
   speech: FakeSpeech;
+  watch: FakeWatch;
+  widgets: FakeWidgets;
 }
 
 function createPermissions(options: PreviewOptions): FakePermissions {
@@ -87,6 +91,8 @@ export async function createPreviewServices(
     pushChannel: new FakePushChannel(),
     speech: new FakeSpeech(),
     sqlDriver,
+    watch: new FakeWatch('reachable'),
+    widgets: new FakeWidgets(),
     components: {
       DatePicker: FakeDatePicker,
       Gradient: FakeGradient,

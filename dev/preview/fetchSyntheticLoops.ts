@@ -1,7 +1,6 @@
-import {getCumulativeDistancesM} from '../../common/geometry/distance';
-import {decodePolyline} from '../../common/geometry/polyline';
+import {decodePathPoints} from '../../common/geometry/decodePathPoints';
 import type {Position} from '../../common/schemas/position';
-import type {Path, RouteSport} from '../../common/schemas/routing';
+import type {RouteSport} from '../../common/schemas/routing';
 import {FakeConnectivity} from '../../test/fakes/fakeSystem';
 import {createEmulatorClient} from '../createEmulatorClient';
 import type {SyntheticLoop} from '../health/scenarios';
@@ -17,28 +16,6 @@ const LOOP_REQUESTS: {
   {sport: 'ride', targetDistanceM: 28_000, loopCount: 2},
 ];
 
-function addElevations({
-  polyline,
-  distanceM,
-  elevationProfileM: profileM,
-}: Path): SyntheticLoop['positions'] {
-  const positions = decodePolyline(polyline);
-  const distancesM = getCumulativeDistancesM(positions);
-  return positions.map((position, index) => {
-    if (!profileM) {
-      return {...position, elevationM: null};
-    }
-    const offset =
-      Math.min(1, distancesM[index] / distanceM) * (profileM.length - 1);
-    const lowerM = profileM[Math.floor(offset)];
-    return {
-      ...position,
-      elevationM:
-        lowerM + (offset % 1) * (profileM[Math.ceil(offset)] - lowerM),
-    };
-  });
-}
-
 /** Loops on the loaded region's streets, for the synthetic workouts to follow. */
 export async function fetchSyntheticLoops(
   start: Position,
@@ -53,7 +30,7 @@ export async function fetchSyntheticLoops(
     loops.push(
       ...candidates
         .slice(0, loopCount)
-        .map(path => ({sport, positions: addElevations(path)})),
+        .map(path => ({sport, positions: decodePathPoints(path)})),
     );
   }
   return loops;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DEFAULT_WATCH_SETTINGS, watchSettingsSchema} from './watchSettings';
 
 export const ACCENTS = ['blue', 'purple', 'green', 'red'] as const;
 export const COLOR_SCHEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -35,6 +36,7 @@ export const settingsSchema = z.object({
     walk: manualSpeedSchema,
     ride: manualSpeedSchema,
   }),
+  watch: watchSettingsSchema,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -59,5 +61,6 @@ export function createDefaultSettings(unitSystem: UnitSystem): Settings {
     preferredSleepSource: null,
     maximumHeartRateBpm: null,
     manualSpeedsMps: {run: null, walk: null, ride: null},
+    watch: DEFAULT_WATCH_SETTINGS,
   };
 }

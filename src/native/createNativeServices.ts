@@ -18,6 +18,8 @@ import {permissions} from './permissions';
 import {createSpeech} from './speech/createSpeech';
 import {sqlDriver} from './sqlDriver';
 import {createConnectivity, readDeviceInfo, systemClock} from './system';
+import {watch} from './watch/watch';
+import {createWidgets} from './widgets/createWidgets';
 
 /** Call once, while the entry point loads. */
 export function createNativeServices(): Services & {
@@ -55,6 +57,8 @@ export function createNativeServices(): Services & {
     pushChannel: localOnlyPushChannel,
     speech: createSpeech(),
     sqlDriver,
+    watch,
+    widgets: createWidgets(systemClock),
     components: {
       DatePicker: NativeDatePicker,
       Gradient: NativeGradient,

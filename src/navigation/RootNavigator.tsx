@@ -22,7 +22,7 @@ import {useTheme} from '../themes/ThemeProvider';
 import {navigationRef} from './navigationRef';
 import type {RootStackParams} from './routeParams';
 import {TabNavigator} from './TabNavigator';
-import {useNotificationNavigation} from './useNotificationNavigation';
+import {useExternalNavigation} from './useExternalNavigation';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -32,7 +32,7 @@ export function RootNavigator(): ReactElement {
     state => state.settings.isOnboardingComplete,
   );
   const [isReady, setIsReady] = useState(false);
-  useNotificationNavigation(isReady && isOnboardingComplete);
+  useExternalNavigation(isReady && isOnboardingComplete);
 
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = {

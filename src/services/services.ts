@@ -16,6 +16,8 @@ import type {
   DeviceInfo,
   Permissions,
 } from './system';
+import type {Watch} from './watch';
+import type {Widgets} from './widgets';
 
 /** Everything that the app needs from the phone. The entry point supplies it. */
 export interface Services {
@@ -35,6 +37,8 @@ export interface Services {
   pushChannel: PushChannel;
   speech: Speech;
   sqlDriver: SqlDriver;
+  watch: Watch;
+  widgets: Widgets;
   components: {
     DatePicker: ComponentType<DatePickerProps>;
     Gradient: ComponentType<GradientProps>;

@@ -18,6 +18,8 @@ import {
 } from './routeDraft/routeDraftPersistence';
 import {storedSettings} from './settings/settingsSlice';
 import type {AppStore, StoreDependencies} from './storeTypes';
+import {addWatchListeners} from './watch/watchListeners';
+import {addWidgetListeners} from './widgets/widgetListeners';
 
 /** Opens storage and restores the saved state. It reads nothing from the health store. */
 export async function openAppStore(services: Services): Promise<AppStore> {
@@ -61,6 +63,8 @@ export async function openAppStore(services: Services): Promise<AppStore> {
   addHealthListeners(startListening);
   addNotificationListeners(startListening);
   addRouteDraftListeners(startListening);
+  addWatchListeners(startListening, store, dependencies);
+  addWidgetListeners(startListening);
   return store;
 }
 

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import type {TargetRangeSport} from '../../models/watchSettings';
 import {ExportScreen} from '../../screens/export/ExportScreen';
 import {AboutScreen} from '../../screens/settings/AboutScreen';
 import {AppearanceScreen} from '../../screens/settings/AppearanceScreen';
@@ -11,6 +12,9 @@ import {SettingsScreen} from '../../screens/settings/SettingsScreen';
 import {SleepSourceScreen} from '../../screens/settings/SleepSourceScreen';
 import {UnitsScreen} from '../../screens/settings/UnitsScreen';
 import {TodayScreen} from '../../screens/today/TodayScreen';
+import {TargetRangeScreen} from '../../screens/watch/TargetRangeScreen';
+import {WatchPageScreen} from '../../screens/watch/WatchPageScreen';
+import {WatchSettingsScreen} from '../../screens/watch/WatchSettingsScreen';
 
 export type TodayStackParams = {
   Today: undefined;
@@ -24,6 +28,9 @@ export type TodayStackParams = {
   Privacy: undefined;
   About: undefined;
   Licenses: undefined;
+  WatchSettings: undefined;
+  WatchPage: {pageIndex: number};
+  TargetRange: {sport: TargetRangeSport};
 };
 
 const Stack = createNativeStackNavigator<TodayStackParams>();
@@ -45,6 +52,12 @@ export function TodayStack(): ReactElement {
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+      <Stack.Screen
+        name="WatchSettings"
+        getComponent={() => WatchSettingsScreen}
+      />
+      <Stack.Screen name="WatchPage" getComponent={() => WatchPageScreen} />
+      <Stack.Screen name="TargetRange" getComponent={() => TargetRangeScreen} />
     </Stack.Navigator>
   );
 }

@@ -20,6 +20,7 @@ import {formatInteger, toText} from '../../lib/format/quantity';
 import {getSourceName} from '../../lib/sources/getSourceName';
 import type {TodayStackParams} from '../../navigation/stacks/TodayStack';
 import {PremiumSettingsCard} from '../premium/PremiumSettingsCard';
+import {WatchSettingsRow} from '../watch/WatchSettingsRow';
 
 export function SettingsScreen({
   navigation,
@@ -57,6 +58,9 @@ export function SettingsScreen({
           icon={Bell}
           title={t('notifications.title')}
           onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <WatchSettingsRow
+          onPress={() => navigation.navigate('WatchSettings')}
         />
       </Card>
       <SectionTitle>{t('sections.health')}</SectionTitle>

@@ -4,24 +4,18 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MetricLink} from '../../../components/MetricLink';
-import {Ring, type RingProgress} from '../../../components/Ring';
+import {Ring} from '../../../components/Ring';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {MISSING_VALUE} from '../../../lib/format/quantity';
 import {MAX_SCORE} from '../../../lib/scoring/constants';
-import type {GradientColors} from '../../../themes/dataColors';
+import type {RingDescription} from '../../../lib/today/describeRings';
 
 const REVEAL_DELAY_MS = 250;
 
-interface ScoreRingProps {
-  metricKey: 'recovery' | 'sleepScore' | 'strain';
+interface ScoreRingProps extends RingDescription {
   icon: LucideIcon;
-  score: number | null;
-  /** Shown instead of an empty ring while the baseline is learning. */
-  learningProgress: RingProgress | null;
-  colors: GradientColors;
-  caption: string;
 }
 
 export function ScoreRing({
