@@ -1,10 +1,15 @@
 import fontkit from '@pdf-lib/fontkit';
 import {
+  beginText,
+  endText,
+  moveText,
+  setFillingColor,
+  setFontAndSize,
+  showText,
   PageSizes,
   PDFDocument,
   rgb,
   type Color,
-  type PDFFont,
   type PDFPage,
 } from 'pdf-lib/cjs';
 import {
@@ -13,12 +18,12 @@ import {
 } from '../../../assets/fonts/fonts.generated';
 import {i18n} from '../../../i18n';
 import type {UnitSystem} from '../../../models/settings';
+import {MISSING_GLYPH, ReportFont} from './reportFont';
 
 const t = i18n.getFixedT(null, 'exports');
 
 export const PAGE_MARGIN = 48;
 const FOOTER_HEIGHT = 24;
-const MISSING_GLYPH = '?';
 
 export const PDF_COLORS = {
   text: rgb(0.08, 0.09, 0.12),
@@ -40,15 +45,12 @@ export interface TextStyle {
 export class PdfReport {
   page!: PDFPage;
   cursorY = 0;
-  private readonly codePoints: Set<number>;
-  private hasMissingGlyphs = false;
 
   private constructor(
     private readonly document: PDFDocument,
-    private readonly fonts: {regular: PDFFont; bold: PDFFont},
+    private readonly fonts: {regular: ReportFont; bold: ReportFont},
     private readonly pageSize: [number, number],
   ) {
-    this.codePoints = new Set(fonts.regular.getCharacterSet());
     this.addPage();
   }
 
@@ -62,11 +64,9 @@ export class PdfReport {
     document.registerFontkit(fontkit);
     document.setTitle(title);
     document.setCreator(i18n.t('appName'));
-    // Without ligatures, copied text equals the original.
-    const options = {subset: true, features: {liga: false}};
     const fonts = {
-      regular: await document.embedFont(REGULAR_FONT_BASE64, options),
-      bold: await document.embedFont(SEMIBOLD_FONT_BASE64, options),
+      regular: await ReportFont.embed(document, 'Regular', REGULAR_FONT_BASE64),
+      bold: await ReportFont.embed(document, 'Bold', SEMIBOLD_FONT_BASE64),
     };
     const report = new PdfReport(
       document,
@@ -91,26 +91,25 @@ export class PdfReport {
     return isPageFull;
   }
 
-  measureText(text: string, {size, isBold}: TextStyle): number {
-    return (isBold ? this.fonts.bold : this.fonts.regular).widthOfTextAtSize(
-      this.replaceMissingGlyphs(text),
-      size,
-    );
+  measureText(text: string, style: TextStyle): number {
+    return this.getFont(style).getUnitWidth(text) * style.size;
   }
 
   drawText(text: string, x: number, y: number, style: TextStyle): void {
-    const {size, isBold, color = PDF_COLORS.text, align = 'left'} = style;
+    const {size, color = PDF_COLORS.text, align = 'left'} = style;
+    const font = this.getFont(style);
     const offset =
       align === 'left'
         ? 0
         : this.measureText(text, style) / (align === 'center' ? 2 : 1);
-    this.page.drawText(this.replaceMissingGlyphs(text), {
-      x: x - offset,
-      y,
-      size,
-      color,
-      font: isBold ? this.fonts.bold : this.fonts.regular,
-    });
+    this.page.pushOperators(
+      beginText(),
+      setFillingColor(color),
+      setFontAndSize(font.resourceName, size),
+      moveText(x - offset, y),
+      showText(font.encodeText(text)),
+      endText(),
+    );
   }
 
   drawRule(y: number, startX: number = PAGE_MARGIN): void {
@@ -141,7 +140,7 @@ export class PdfReport {
 
   /** Adds `footerText` and the page number to every page. */
   save(footerText: string): Promise<Uint8Array> {
-    if (this.hasMissingGlyphs) {
+    if (this.fonts.regular.hasMissingGlyphs) {
       this.cursorY -= 6;
       this.addNote(t('pdf.missingGlyphs', {glyph: MISSING_GLYPH}));
     }
@@ -163,15 +162,10 @@ export class PdfReport {
   private addPage(): void {
     this.page = this.document.addPage(this.pageSize);
     this.cursorY = this.pageSize[1] - PAGE_MARGIN;
+    Object.values(this.fonts).forEach(font => font.addToPage(this.page));
   }
 
-  private replaceMissingGlyphs(text: string): string {
-    const drawableText = Array.from(text, character =>
-      this.codePoints.has(character.codePointAt(0)!)
-        ? character
-        : MISSING_GLYPH,
-    ).join('');
-    this.hasMissingGlyphs ||= drawableText !== text;
-    return drawableText;
+  private getFont({isBold}: TextStyle): ReportFont {
+    return isBold ? this.fonts.bold : this.fonts.regular;
   }
 }
