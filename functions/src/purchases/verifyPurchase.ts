@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {warn as logWarning} from 'firebase-functions/logger';
 import type {CallableRequest} from '../../../common/callables';
 import type {Entitlement, StoreName} from '../../../common/schemas/purchases';
+import {withTimeout} from '../../../common/withTimeout';
 import {ServiceError} from '../serviceError';
 import type {PurchaseRecord, PurchaseRepository} from './purchaseRepository';
 import type {StoreClient} from './storeClient';
@@ -24,19 +25,6 @@ export function hashTransaction(
   transactionId: string,
 ): string {
   return createHash('sha256').update(`${store}:${transactionId}`).digest('hex');
-}
-
-function withTimeout<Result>(
-  operation: Promise<Result>,
-  timeoutMs: number,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No result within timeoutMs ${timeoutMs}`)),
-      timeoutMs,
-    );
-    operation.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 /** A record of an ended purchase does not answer, because the user may have renewed since. */

@@ -22,6 +22,8 @@ export const cachedPurchaseSchema = z.object({
       ageMs: z.number(),
       /** The phone's time when `ageMs` was last updated. */
       observedAtMs: z.number(),
+      /** True once an attempt to replace an overdue answer has failed. */
+      hasLapsed: z.boolean(),
     })
     .nullable(),
 });
@@ -44,12 +46,20 @@ export function advanceAge(
   };
 }
 
+/** The last answer is too old to hold offline, and applies only until the next verification fails. */
+export function isVerificationOverdue({verification}: CachedPurchase): boolean {
+  return (
+    verification !== null &&
+    !verification.hasLapsed &&
+    verification.ageMs >= OFFLINE_ENTITLEMENT_DAY_COUNT * DAY_MS
+  );
+}
+
 /** Ignores `expiresAtMs`: a subscription may have renewed while the phone was offline. */
 export function getValidEntitlement({
   verification,
 }: CachedPurchase): PremiumEntitlement | null {
-  return verification &&
-    verification.ageMs < OFFLINE_ENTITLEMENT_DAY_COUNT * DAY_MS
+  return verification && !verification.hasLapsed
     ? verification.entitlement
     : null;
 }

@@ -4,7 +4,11 @@ import {DAY_MS, MINUTE_MS} from '../../lib/time/durations';
 import {eraseAppData} from '../settings/eraseAppData';
 import {REFRESH_INTERVAL_MS} from './entitlementListeners';
 import {selectPurchaseStatus} from './entitlementSelectors';
-import {purchasePlan} from './purchaseThunks';
+import {
+  LIST_PURCHASES_TIMEOUT_MS,
+  purchasePlan,
+  refreshEntitlement,
+} from './purchaseThunks';
 
 let app;
 let billing;
@@ -84,6 +88,73 @@ describe('with a subscription', () => {
       app.services.clock.nowMs,
     );
     expect(app.getTier()).toBe('premium');
+  });
+
+  describe('online after 8 days without a verification', () => {
+    const withholdReply = () =>
+      jest.spyOn(server, 'invoke').mockReturnValue(new Promise(() => {}));
+    afterEach(() => jest.useRealTimers());
+
+    test('a launch keeps it until the server answers', async () => {
+      withholdReply();
+
+      await app.restart(8 * DAY_MS);
+      await app.activate();
+
+      expect(app.getTier()).toBe('premium');
+    });
+
+    test('a return to the foreground keeps it until the server answers', async () => {
+      withholdReply();
+
+      await app.advanceClock(8 * DAY_MS);
+
+      expect(app.getTier()).toBe('premium');
+    });
+
+    test.each(['timeout', 'unavailable', 'invalidArgument'])(
+      'the server error %s ends it',
+      async errorCode => {
+        server.errorCode = errorCode;
+
+        await app.restart(8 * DAY_MS);
+        await app.activate();
+
+        expect(app.getTier()).toBe('free');
+      },
+    );
+
+    test('a restart does not revive it after a failed verification', async () => {
+      server.errorCode = 'timeout';
+      await app.advanceClock(8 * DAY_MS);
+
+      await app.restart();
+
+      expect(app.getTier()).toBe('free');
+    });
+
+    test('a background launch verifies it', async () => {
+      server.answerOverrides.set('monthly', FREE_ENTITLEMENT);
+      await app.restart(8 * DAY_MS);
+
+      await app.advanceClock(0);
+
+      expect(app.getTier()).toBe('free');
+    });
+
+    test('a store that never answers does not prevent its verification', async () => {
+      server.answerOverrides.set('monthly', FREE_ENTITLEMENT);
+      jest
+        .spyOn(billing, 'listPurchases')
+        .mockReturnValue(new Promise(() => {}));
+      await app.restart(8 * DAY_MS);
+      jest.useFakeTimers();
+
+      app.store.dispatch(refreshEntitlement());
+      await jest.advanceTimersByTimeAsync(LIST_PURCHASES_TIMEOUT_MS);
+
+      expect(app.getTier()).toBe('free');
+    });
   });
 
   describe('offline', () => {

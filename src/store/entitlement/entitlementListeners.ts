@@ -1,3 +1,4 @@
+import {isVerificationOverdue} from '../../lib/entitlement/cachedPurchase';
 import {HOUR_MS, MINUTE_MS} from '../../lib/time/durations';
 import {appActivated, appDataErased} from '../appLifecycle';
 import {clockTicked} from '../clock/clockSlice';
@@ -15,6 +16,9 @@ export function addEntitlementListeners(startListening: StartListening): void {
   let refreshedAtMs: number | null = null;
 
   function isRefreshDue(state: RootState): boolean {
+    if (state.entitlement.some(isVerificationOverdue)) {
+      return true;
+    }
     const intervalMs =
       selectPurchaseStatus(state) === 'awaitingVerification'
         ? RETRY_INTERVAL_MS

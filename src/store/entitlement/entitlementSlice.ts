@@ -6,6 +6,7 @@ import {
   advanceAge,
   cachedPurchaseSchema,
   getValidEntitlement,
+  isVerificationOverdue,
   type CachedPurchase,
 } from '../../lib/entitlement/cachedPurchase';
 import type {StorePurchase} from '../../services/billing';
@@ -62,7 +63,19 @@ export const entitlementSlice = createSlice({
           entitlement: payload.entitlement,
           ageMs: 0,
           observedAtMs: payload.nowMs,
+          hasLapsed: false,
         };
+      }
+    },
+
+    /** The server gave no answer about the purchase with this id. */
+    verificationFailed(
+      purchases,
+      {payload: purchaseId}: PayloadAction<string>,
+    ) {
+      const cached = purchases.find(({id}) => id === purchaseId);
+      if (cached?.verification && isVerificationOverdue(cached)) {
+        cached.verification.hasLapsed = true;
       }
     },
 
@@ -80,7 +93,8 @@ export const entitlementSlice = createSlice({
       purchases.filter(
         cached =>
           !hasSameReceipt(cached, purchase) ||
-          getValidEntitlement(cached) !== null,
+          (getValidEntitlement(cached) !== null &&
+            !isVerificationOverdue(cached)),
       ),
   },
   extraReducers: builder =>
@@ -97,15 +111,26 @@ export const {
   purchaseVerified,
   purchaseEnded,
   receiptRejected,
+  verificationFailed,
 } = entitlementSlice.actions;
 
 export function restoreEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, _, {services: {clock, keyValueStorage}}) => {
+  return async (
+    dispatch,
+    getState,
+    {services: {clock, connectivity, keyValueStorage}},
+  ) => {
     const purchases = (await storedPurchases.read(keyValueStorage)) ?? [];
     dispatch(
       purchasesLoaded(
         purchases.map(purchase => advanceAge(purchase, clock.getNowMs())),
       ),
     );
+    const overduePurchases = getState().entitlement.filter(
+      isVerificationOverdue,
+    );
+    if (overduePurchases.length > 0 && !(await connectivity.isOnline())) {
+      overduePurchases.forEach(({id}) => dispatch(verificationFailed(id)));
+    }
   };
 }

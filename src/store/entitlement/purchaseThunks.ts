@@ -1,5 +1,7 @@
 import type {PremiumPlan} from '../../../common/schemas/purchases';
+import {withTimeout} from '../../../common/withTimeout';
 import {verifyPurchase} from '../../api/purchases/verifyPurchase';
+import {SECOND_MS} from '../../lib/time/durations';
 import type {StorePurchase} from '../../services/billing';
 import type {AppThunk} from '../storeTypes';
 import {selectPurchaseStatus} from './entitlementSelectors';
@@ -8,7 +10,11 @@ import {
   purchaseReceived,
   purchaseVerified,
   receiptRejected,
+  verificationFailed,
 } from './entitlementSlice';
+
+/** A store that never answers must not keep the cached receipts from being verified. */
+export const LIST_PURCHASES_TIMEOUT_MS = 10 * SECOND_MS;
 
 export type PurchaseOutcome =
   | 'granted'
@@ -34,6 +40,7 @@ export function processPurchase(
       purchase,
     );
     if (verification === 'unreachable') {
+      dispatch(verificationFailed(purchase.id));
       return;
     }
     if (verification === 'invalid') {
@@ -61,9 +68,10 @@ export function processPurchase(
  */
 export function refreshEntitlement(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, {services}) => {
-    const listedPurchases = await services.billing
-      .listPurchases()
-      .catch(() => null);
+    const listedPurchases = await withTimeout(
+      services.billing.listPurchases(),
+      LIST_PURCHASES_TIMEOUT_MS,
+    ).catch(() => null);
     listedPurchases?.forEach(purchase => dispatch(purchaseReceived(purchase)));
     await Promise.all(
       getState().entitlement.map(purchase =>
