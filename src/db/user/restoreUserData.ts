@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import type {Backup} from '../../lib/export/backup';
 import type {Database} from '../database';
 import {insertReadingTag, listReadingTags} from './bloodPressureTagRepository';
@@ -8,10 +9,14 @@ export interface RestoredCounts {
   tagCount: number;
 }
 
-/** Adds what is missing, all or nothing. A route that is already stored keeps its present name and line. */
+/**
+ * Adds what is missing, all or nothing. A route that is already stored keeps its present name and line.
+ * If `beforeCommit` rejects, nothing is added.
+ */
 export function restoreUserData(
   database: Database,
   {routes, bloodPressureTags}: Backup,
+  beforeCommit: () => Promise<void>,
 ): Promise<RestoredCounts> {
   return database.runTransaction(async connection => {
     const transaction: Database = {
@@ -22,16 +27,18 @@ export function restoreUserData(
       (await listRouteSummaries(transaction)).map(route => route.id),
     );
     const storedTagCount = (await listReadingTags(transaction)).length;
-    const newRoutes = routes.filter(route => !storedRouteIds.has(route.id));
+    const newRoutes = uniqBy(routes, 'id').filter(
+      route => !storedRouteIds.has(route.id),
+    );
     for (const route of newRoutes) {
       await saveRoute(transaction, route);
     }
     for (const readingTag of bloodPressureTags) {
       await insertReadingTag(transaction, readingTag);
     }
-    return {
-      routeCount: newRoutes.length,
-      tagCount: (await listReadingTags(transaction)).length - storedTagCount,
-    };
+    const tagCount =
+      (await listReadingTags(transaction)).length - storedTagCount;
+    await beforeCommit();
+    return {routeCount: newRoutes.length, tagCount};
   });
 }

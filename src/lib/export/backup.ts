@@ -1,20 +1,49 @@
 import {JSONParser} from '@streamparser/json';
 import {z} from 'zod';
-import {routeSchema} from '../../models/route';
+import {getPathLengthM} from '../../../common/geometry/distance';
+import {decodePolyline} from '../../../common/geometry/polyline';
+import {routeSchema, type Route} from '../../models/route';
 import {settingsSchema} from '../../models/settings';
 import {tagSchema} from '../bloodPressure/tags';
 
 export const EXPORT_FORMAT_NAME = 'wakemile';
 export const EXPORT_FORMAT_VERSION = 1;
 
+/** `distanceM` and the line's length differ by rounding only, which stays far below this plus the length. */
+const LENGTH_TOLERANCE_M = 100;
+const MAX_DATE_MS = 8.64e15;
+
+const timeSchema = z.number().min(0).max(MAX_DATE_MS);
+
+/** What the map, the elevation chart and guidance assume of a route that the app itself made. */
+function hasUsableGeometry({
+  polyline,
+  distanceM,
+  elevationProfileM,
+}: Route): boolean {
+  const positions = decodePolyline(polyline);
+  const lengthM = getPathLengthM(positions);
+  return (
+    positions.length >= 2 &&
+    positions.every(
+      ({lat, lon}) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180,
+    ) &&
+    distanceM > 0 &&
+    Math.abs(distanceM - lengthM) <= lengthM + LENGTH_TOLERANCE_M &&
+    (elevationProfileM === null || elevationProfileM.length >= 2)
+  );
+}
+
 /** The part of a JSON export that only the app holds. The export writes it first. */
 export const backupSchema = z.object({
   format: z.literal(EXPORT_FORMAT_NAME),
   version: z.literal(EXPORT_FORMAT_VERSION),
   settings: settingsSchema.omit({isOnboardingComplete: true}),
-  routes: z.array(routeSchema),
+  routes: z.array(
+    routeSchema.extend({createdAtMs: timeSchema}).refine(hasUsableGeometry),
+  ),
   bloodPressureTags: z.array(
-    z.object({readingTimeMs: z.number(), tag: tagSchema}),
+    z.object({readingTimeMs: timeSchema, tag: tagSchema}),
   ),
 });
 export type Backup = z.infer<typeof backupSchema>;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {encodePolyline} from '../../../common/geometry/polyline';
 import {createPickedFile} from '../../../test/fakes/fakeFiles';
 import {
   createExportRecords,
@@ -123,6 +124,64 @@ test('a failed write restores no part of the file', async () => {
     route: null,
     tags: [],
     accent: 'blue',
+  });
+});
+
+test('a failed write of the settings restores no route or tag', async () => {
+  const fixture = await openExportStore();
+  jest
+    .spyOn(fixture.services.keyValueStorage, 'setItem')
+    .mockRejectedValue(new Error('disk full'));
+
+  await importContent(fixture, exportText);
+
+  expect(await readUserData(fixture)).toEqual({
+    route: null,
+    tags: [],
+    accent: 'blue',
+  });
+});
+
+test('a restore leaves diagnostics off', async () => {
+  const fixture = await openExportStore();
+  await fixture.store.dispatch(updateSettings({isDiagnosticsEnabled: false}));
+
+  await importContent(fixture, exportText);
+
+  expect(fixture.store.getState().settings.isDiagnosticsEnabled).toBe(false);
+});
+
+describe('with other routes in the file', () => {
+  const importRoutes = async routes =>
+    importContent(
+      await openExportStore(),
+      JSON.stringify({...JSON.parse(exportText), routes}),
+    );
+
+  test.each([
+    {polyline: ''},
+    {polyline: encodePolyline([{lat: 47, lon: 3}])},
+    {
+      polyline: encodePolyline([
+        {lat: 95, lon: 3},
+        {lat: 95.01, lon: 3},
+      ]),
+    },
+    {distanceM: 0},
+    {distanceM: 1e12},
+    {elevationProfileM: []},
+    {createdAtMs: 1e99},
+  ])('a route with %j is refused as damaged', async fields => {
+    expect(await importRoutes([{...RIVER_ROUTE, ...fields}])).toEqual({
+      status: 'refused',
+      code: 'damaged',
+    });
+  });
+
+  test('a repeated route counts once', async () => {
+    expect(await importRoutes([RIVER_ROUTE, RIVER_ROUTE])).toMatchObject({
+      routeCount: 1,
+    });
   });
 });
 

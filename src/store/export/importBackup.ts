@@ -5,6 +5,7 @@ import {
 import {
   BackupError,
   BackupReader,
+  type Backup,
   type BackupErrorCode,
 } from '../../lib/export/backup';
 import {baseApi} from '../baseApi';
@@ -15,6 +16,19 @@ export type BackupImportResult =
   | ({status: 'restored'} & RestoredCounts)
   | {status: 'dismissed'}
   | {status: 'refused'; code: BackupErrorCode | 'failed'};
+
+/** A file never turns diagnostics on for a user who turned them off. */
+function restoreSettings({settings}: Backup): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isDiagnosticsEnabled =
+      settings.isDiagnosticsEnabled && getState().settings.isDiagnosticsEnabled;
+    if (
+      !(await dispatch(updateSettings({...settings, isDiagnosticsEnabled})))
+    ) {
+      throw new Error('The settings of the backup were not stored');
+    }
+  };
+}
 
 /** Opens the file picker and restores the routes, tags and settings of a JSON export. */
 export function importBackup(): AppThunk<Promise<BackupImportResult>> {
@@ -28,11 +42,11 @@ export function importBackup(): AppThunk<Promise<BackupImportResult>> {
       await file.readChunks(chunk => reader.write(chunk));
       const backup = reader.getBackup();
 
-      const counts = await restoreUserData(databases.user, backup);
+      const counts = await restoreUserData(databases.user, backup, () =>
+        dispatch(restoreSettings(backup)),
+      );
       dispatch(baseApi.util.invalidateTags(['Route', 'BloodPressureTag']));
-      return (await dispatch(updateSettings(backup.settings)))
-        ? {status: 'restored', ...counts}
-        : {status: 'refused', code: 'failed'};
+      return {status: 'restored', ...counts};
     } catch (error) {
       if (error instanceof BackupError) {
         return {status: 'refused', code: error.code};

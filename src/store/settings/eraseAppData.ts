@@ -20,6 +20,8 @@ export function eraseAppData(): AppThunk<Promise<boolean>> {
       await services.keyValueStorage.clear();
     } catch (error) {
       services.crashReporter.record(error, 'eraseAppData');
+      // The steps before the failed one have taken effect.
+      dispatch(baseApi.util.invalidateTags(['Route', 'BloodPressureTag']));
       return false;
     }
     dispatch(
