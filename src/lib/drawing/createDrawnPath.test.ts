@@ -68,7 +68,29 @@ test('joins the elevation of snapped segments', () => {
   });
 });
 
-test('a straight segment makes climb and surface unknown', () => {
+describe('a short straight segment between snapped segments', () => {
+  const path = joinSegments(
+    createSnapped([start, corner], {
+      elevationGainM: 10,
+      elevationProfileM: [100, 110],
+    }),
+    {type: 'straight', from: corner, to: bend},
+    createSnapped([bend, end], {
+      elevationGainM: 5,
+      elevationProfileM: [114, 119],
+    }),
+  );
+
+  test('adds its net rise to the elevation gain', () => {
+    expect(path.elevationGainM).toBe(19);
+  });
+
+  test('is a steady slope in the elevation profile', () => {
+    expect(path.elevationProfileM.slice(4, 7)).toEqual([110, 112, 114]);
+  });
+});
+
+test('a long straight segment makes elevation and surface unknown', () => {
   const path = joinSegments(
     createSnapped([start, corner], {
       elevationGainM: 10,

@@ -1,4 +1,6 @@
+import last from 'lodash/last';
 import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import {createElevationProfileM} from '../../../common/geometry/elevationProfile';
@@ -10,6 +12,8 @@ import {getLegsLengthM, joinLegPositions, type DraftLeg} from './routeDraft';
 
 /** A snapped path omits the turns at its own ends; within this distance of them the geometry decides. */
 const JOIN_RADIUS_M = 15;
+/** With elevation data for less of the distance, a figure would understate the climb. */
+const MIN_ELEVATION_COVERAGE_RATIO = 0.75;
 
 interface PlacedPath {
   path: Path;
@@ -68,42 +72,56 @@ function mergeManeuvers(
   );
 }
 
-function mergeElevationProfiles(placedPaths: PlacedPath[]): number[] | null {
-  const distancesM: number[] = [];
-  const elevationsM: number[] = [];
-  for (const {path, offsetM} of placedPaths) {
-    const profileM = path.elevationProfileM;
-    if (!profileM) {
-      return null;
-    }
-    const spacingM = path.distanceM / Math.max(1, profileM.length - 1);
-    distancesM.push(
-      ...profileM.map(
-        (_, index) => offsetM - placedPaths[0].offsetM + index * spacingM,
-      ),
-    );
-    elevationsM.push(...profileM);
-  }
-  return elevationsM.length < 2
-    ? null
-    : createElevationProfileM(distancesM, elevationsM);
+/** The paths that have elevation data, or none if they cover too little of the route. */
+function listPathsWithElevation(legs: readonly DraftLeg[]): PlacedPath[] {
+  const hasElevation = (path: Path): boolean => path.elevationProfileM !== null;
+  const coveredLegs = legs.filter(
+    ({segment}) => segment.type === 'snapped' && hasElevation(segment.path),
+  );
+  return getLegsLengthM(coveredLegs) >=
+    MIN_ELEVATION_COVERAGE_RATIO * getLegsLengthM(legs)
+    ? placeSnappedPaths(legs).filter(({path}) => hasElevation(path))
+    : [];
 }
 
-/** Null unless every leg is snapped and has elevation data: a partial sum would understate the climb. */
+/** A stretch without elevation data is a steady slope between two paths, and level at either end of the route. */
+function mergeElevationProfiles(legs: readonly DraftLeg[]): number[] | null {
+  const distancesM: number[] = [];
+  const elevationsM: number[] = [];
+  for (const {path, offsetM} of listPathsWithElevation(legs)) {
+    const profileM = path.elevationProfileM!;
+    const spacingM = path.distanceM / Math.max(1, profileM.length - 1);
+    distancesM.push(...profileM.map((_, index) => offsetM + index * spacingM));
+    elevationsM.push(...profileM);
+  }
+  return elevationsM.length === 0
+    ? null
+    : createElevationProfileM(
+        [0, ...distancesM, getLegsLengthM(legs)],
+        [elevationsM[0], ...elevationsM, last(elevationsM)!],
+      );
+}
+
+/** A stretch without elevation data counts with its net rise. Null if such stretches are too much of the route. */
 export function getLegsElevationGainM(
   legs: readonly DraftLeg[],
 ): number | null {
-  let totalGainM = 0;
-  for (const {segment} of legs) {
-    if (segment.type !== 'snapped' || segment.path.elevationGainM === null) {
-      return null;
-    }
-    totalGainM += segment.path.elevationGainM;
+  const paths = listPathsWithElevation(legs).map(({path}) => path);
+  if (paths.length === 0 && legs.length > 0) {
+    return null;
   }
-  return totalGainM;
+  const netRisesM = paths
+    .slice(1)
+    .map((path, index) =>
+      Math.max(
+        0,
+        path.elevationProfileM![0] - last(paths[index].elevationProfileM)!,
+      ),
+    );
+  return sumBy(paths, path => path.elevationGainM ?? 0) + sum(netRisesM);
 }
 
-/** Joins the legs of a draft. Elevation and surface are known only when every leg is snapped. */
+/** Joins the legs of a draft. The surface is known only when every leg is snapped. */
 export function createDrawnPath(legs: readonly DraftLeg[]): RoutePath {
   const positions = joinLegPositions(legs);
   const distanceM = getLegsLengthM(legs);
@@ -124,9 +142,7 @@ export function createDrawnPath(legs: readonly DraftLeg[]): RoutePath {
     polyline: encodePolyline(positions),
     distanceM,
     elevationGainM: getLegsElevationGainM(legs),
-    elevationProfileM: isFullySnapped
-      ? mergeElevationProfiles(placedPaths)
-      : null,
+    elevationProfileM: mergeElevationProfiles(legs),
     offRoadRatio: getSurfaceRatio('offRoadRatio'),
     cyclewayRatio: getSurfaceRatio('cyclewayRatio'),
     maneuvers: mergeManeuvers(detectManeuvers(positions), placedPaths),
