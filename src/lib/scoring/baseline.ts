@@ -54,9 +54,19 @@ export function createBaseline(
   minSampleCount: number,
   floor: DeviationFloor,
 ): Baseline {
-  const mean = getMean(values);
-  const squaredDeviationSum = getSquaredDeviationSum(values, mean);
+  // One pass. Summing offsets from the first value avoids cancellation.
   const sampleCount = values.length;
+  const origin = sampleCount > 0 ? values[0] : 0;
+  let offsetSum = 0;
+  let squaredOffsetSum = 0;
+  for (let index = 1; index < sampleCount; index++) {
+    const offset = values[index] - origin;
+    offsetSum += offset;
+    squaredOffsetSum += offset * offset;
+  }
+  const meanOffset = sampleCount > 0 ? offsetSum / sampleCount : 0;
+  const mean = origin + meanOffset;
+  const squaredDeviationSum = squaredOffsetSum - offsetSum * meanOffset;
   return {
     mean,
     standardDeviation: getStandardDeviation(

@@ -158,6 +158,19 @@ describe('resting heart rate', () => {
     },
   );
 
+  test('that the store has not written yet is missing, not learning', () => {
+    const day = scoreLastDay([
+      buildNights(0, 20),
+      buildNight(20, {restingBpm: null}),
+      buildNightHeartRates(20, 10),
+    ]);
+
+    expect(day).toMatchObject({
+      recoveryStatus: 'noDataLastNight',
+      isSourceChanged: false,
+    });
+  });
+
   test('from the night counts towards learning when the store has none', () => {
     const day = scoreLastDay([
       buildNights(0, 3, {restingBpm: null}),

@@ -38,7 +38,7 @@ export function getRecovery(
   return convertZToScore(getZScore(hrv) - getZScore(restingHeartRate));
 }
 
-function getSeriesKey({source, method}: SeriesValue): string {
+function getSeriesKey({source, method}: Omit<SeriesValue, 'value'>): string {
   return `${method}:${source}`;
 }
 
@@ -142,6 +142,16 @@ export class RecoveryScorer {
       DEVIATION_FLOORS.heartRate,
     );
     if (store.comparison) {
+      return store;
+    }
+    // The device has a ready baseline in the store, whose value for the day is yet to come.
+    const isStoreValuePending =
+      night.comparison !== null &&
+      this.storeHeartRateWindows.countValues(
+        getSeriesKey({source: night.comparison.source, method: 'store'}),
+        dayIndex,
+      ) >= MIN_BASELINE_DAY_COUNT;
+    if (isStoreValuePending) {
       return store;
     }
     // A learning night value yields no score; it only shows the learning count.

@@ -20,7 +20,10 @@ function removeValue(sortedValues: number[], value: number): void {
   }
 }
 
-/** The values of the `dayCount` days that end on a given day. Days only move forward. */
+/**
+ * The values of the `dayCount` days that end on a given day, reaching further
+ * back to hold `minCount`. Days only move forward.
+ */
 export class RollingWindow {
   private readonly dayIndexes: number[] = [];
   // A typed array, because Hermes copies a slice of a plain one element by element.
@@ -30,7 +33,10 @@ export class RollingWindow {
   private readonly sortedValues: number[] = [];
   private sortedStartIndex = 0;
 
-  constructor(private readonly dayCount = BASELINE_WINDOW_DAY_COUNT) {}
+  constructor(
+    private readonly dayCount = BASELINE_WINDOW_DAY_COUNT,
+    private readonly minCount = 0,
+  ) {}
 
   addValue(dayIndex: number, value: number): void {
     const count = this.dayIndexes.length;
@@ -48,10 +54,15 @@ export class RollingWindow {
   }
 
   countValues(dayIndex: number): number {
-    while (this.dayIndexes[this.startIndex] <= dayIndex - this.dayCount) {
+    const {dayIndexes} = this;
+    const maxStartIndex = dayIndexes.length - this.minCount;
+    while (
+      this.startIndex < maxStartIndex &&
+      dayIndexes[this.startIndex] <= dayIndex - this.dayCount
+    ) {
       this.startIndex++;
     }
-    return this.dayIndexes.length - this.startIndex;
+    return dayIndexes.length - this.startIndex;
   }
 
   /** Oldest first; a view that the caller must not change. */
@@ -82,9 +93,12 @@ export class SeriesWindows {
   private readonly windowsByKey = new Map<string, RollingWindow>();
 
   addValue(key: string, dayIndex: number, value: number): void {
-    const window = this.windowsByKey.get(key) ?? new RollingWindow();
+    let window = this.windowsByKey.get(key);
+    if (!window) {
+      window = new RollingWindow();
+      this.windowsByKey.set(key, window);
+    }
     window.addValue(dayIndex, value);
-    this.windowsByKey.set(key, window);
   }
 
   countValues(key: string | null, dayIndex: number): number {
@@ -114,18 +128,22 @@ export class SeriesWindows {
 
   /** Among the series with the latest value, the one with most samples; then the first by key. */
   selectKey(dayIndex: number): string | null {
-    let best = {key: '', lastDayIndex: -Infinity, count: 0};
+    let bestKey: string | null = null;
+    let bestDayIndex = -Infinity;
+    let bestCount = 0;
     this.windowsByKey.forEach((window, key) => {
       const count = window.countValues(dayIndex);
       const lastDayIndex = window.getLastDayIndex();
       const order =
-        lastDayIndex - best.lastDayIndex ||
-        count - best.count ||
-        (key < best.key ? 1 : -1);
+        lastDayIndex - bestDayIndex ||
+        count - bestCount ||
+        (key < (bestKey ?? '') ? 1 : -1);
       if (count > 0 && order > 0) {
-        best = {key, lastDayIndex, count};
+        bestKey = key;
+        bestDayIndex = lastDayIndex;
+        bestCount = count;
       }
     });
-    return best.count > 0 ? best.key : null;
+    return bestKey;
   }
 }

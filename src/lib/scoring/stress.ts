@@ -4,9 +4,9 @@ import type {
   StressInterval,
   StressPoint,
 } from '../../models/dailyMetrics';
-import type {DaySummary} from '../../models/daySummary';
+import type {DaySummary, StillHeartRate} from '../../models/daySummary';
 import type {TimeInterval} from '../../models/healthRecords';
-import {getDurationMs, getOverlapMs} from '../time/intervals';
+import {getOverlapMs} from '../time/intervals';
 import {
   convertZToScore,
   createBaseline,
@@ -31,11 +31,10 @@ export type StressMetrics = Pick<
   'stress' | 'stressDayCount' | 'stressHeartRate' | 'stressIntervals'
 >;
 
-/** The points with a stress of `minStress` or more. Empty while the baseline is learning. */
+/** Empty while the baseline is learning. */
 export function listStressPoints(
   day: DaySummary,
   heartRate: DailyMetrics['stressHeartRate'],
-  minStress = 0,
 ): StressPoint[] {
   const still = day.stillHeartRates.find(
     ({source}) => source === heartRate?.source,
@@ -43,59 +42,68 @@ export function listStressPoints(
   if (!still || heartRate?.baseline.status !== 'ready') {
     return [];
   }
-  const {mean, standardDeviation} = heartRate.baseline;
-  const {bpms, bucketIndexes} = still;
-  // Scores are rounded, so one reaches `minStress` from half a point below it.
-  const minZScore =
-    minStress > 0
-      ? (minStress - 0.5 - SCORE_MIDPOINT) / SCORE_POINTS_PER_DEVIATION
-      : -Infinity;
-  const points: StressPoint[] = [];
-  for (let index = 0, count = bpms.length; index < count; index++) {
-    const zScore = (bpms[index] - mean) / standardDeviation;
-    if (zScore >= minZScore) {
-      points.push({
-        timeMs: day.startMs + bucketIndexes[index] * STRESS_BUCKET_MS,
-        stress: convertZToScore(zScore),
-      });
-    }
-  }
-  return points;
+  const {baseline} = heartRate;
+  return still.bpms.map((value, index) => ({
+    timeMs: day.startMs + still.bucketIndexes[index] * STRESS_BUCKET_MS,
+    stress: convertZToScore(getZScore({value, baseline})),
+  }));
 }
 
+type Buckets = Pick<StillHeartRate, 'bpms' | 'bucketIndexes'>;
+type Distribution = Pick<Baseline, 'mean' | 'standardDeviation'>;
+
 function findIntervalsFrom(
-  points: readonly StressPoint[],
-  threshold: number,
+  minStress: number,
+  dayStartMs: number,
+  {bpms, bucketIndexes}: Buckets,
+  {mean, standardDeviation}: Distribution,
 ): TimeInterval[] {
+  // Scores are rounded, so one reaches `minStress` from half a point below it.
+  const minBpm =
+    mean +
+    (standardDeviation * (minStress - 0.5 - SCORE_MIDPOINT)) /
+      SCORE_POINTS_PER_DEVIATION;
   const intervals: TimeInterval[] = [];
-  for (let index = 0, count = points.length; index < count; index++) {
-    const {timeMs, stress} = points[index];
-    if (stress < threshold) {
-      continue;
+  let startMs = 0;
+  let endMs = -Infinity;
+  const closeInterval = (): void => {
+    if (endMs - startMs >= MIN_STRESS_INTERVAL_MS) {
+      intervals.push({startMs, endMs});
     }
-    const previous = intervals[intervals.length - 1];
-    if (previous && timeMs - previous.endMs <= MAX_STRESS_INTERVAL_GAP_MS) {
-      previous.endMs = timeMs + STRESS_BUCKET_MS;
-    } else {
-      intervals.push({startMs: timeMs, endMs: timeMs + STRESS_BUCKET_MS});
+  };
+  for (let index = 0, count = bpms.length; index < count; index++) {
+    if (bpms[index] >= minBpm) {
+      const timeMs = dayStartMs + bucketIndexes[index] * STRESS_BUCKET_MS;
+      if (timeMs - endMs > MAX_STRESS_INTERVAL_GAP_MS) {
+        closeInterval();
+        startMs = timeMs;
+      }
+      endMs = timeMs + STRESS_BUCKET_MS;
     }
   }
-  return intervals.filter(
-    interval => getDurationMs(interval) >= MIN_STRESS_INTERVAL_MS,
-  );
+  closeInterval();
+  return intervals;
 }
 
 /** A raised interval is `high` when it contains an interval at the high threshold. */
 export function findStressIntervals(
-  points: readonly StressPoint[],
+  dayStartMs: number,
+  buckets: Buckets,
+  baseline: Distribution,
 ): StressInterval[] {
-  const raisedIntervals = findIntervalsFrom(points, STRESS_THRESHOLDS.raised);
+  const raisedIntervals = findIntervalsFrom(
+    STRESS_THRESHOLDS.raised,
+    dayStartMs,
+    buckets,
+    baseline,
+  );
   const highIntervals =
     raisedIntervals.length > 0
-      ? findIntervalsFrom(points, STRESS_THRESHOLDS.high)
+      ? findIntervalsFrom(STRESS_THRESHOLDS.high, dayStartMs, buckets, baseline)
       : [];
   return raisedIntervals.map(interval => ({
-    ...interval,
+    startMs: interval.startMs,
+    endMs: interval.endMs,
     level: highIntervals.some(high => getOverlapMs(high, interval) > 0)
       ? 'high'
       : 'raised',
@@ -147,11 +155,11 @@ export class StressScorer {
       source,
       baseline: this.poolBuckets(source, dayIndex, dayMeans, baseline.status),
     };
-    const bucketCount =
-      day?.stillHeartRates.find(still => still.source === source)?.bpms
-        .length ?? 0;
-    const isScored =
-      baseline.status === 'ready' && bucketCount >= MIN_STRESS_BUCKET_COUNT;
+    const still =
+      baseline.status === 'ready'
+        ? day?.stillHeartRates.find(buckets => buckets.source === source)
+        : undefined;
+    const isScored = still && still.bpms.length >= MIN_STRESS_BUCKET_COUNT;
     return {
       stress: isScored
         ? convertZToScore(
@@ -160,11 +168,10 @@ export class StressScorer {
         : null,
       stressDayCount: dayMeans.length,
       stressHeartRate,
-      stressIntervals: day
-        ? findStressIntervals(
-            listStressPoints(day, stressHeartRate, STRESS_THRESHOLDS.raised),
-          )
-        : [],
+      stressIntervals:
+        day && still
+          ? findStressIntervals(day.startMs, still, stressHeartRate.baseline)
+          : [],
     };
   }
 

@@ -1,18 +1,19 @@
+import groupBy from 'lodash/groupBy';
 import type {BaselineComparison} from '../../models/baseline';
 import type {DailyMetrics} from '../../models/dailyMetrics';
 import type {DayWorkout, TrainingWorkout} from '../../models/daySummary';
-import type {Sport} from '../../models/healthRecords';
+import {SPORTS, type Sport} from '../../models/healthRecords';
 import type {LocalDate} from '../../models/localDate';
 import type {HeartRateZones} from '../../models/workout';
 import {toDayIndex} from '../time/localDate';
-import {createBaseline, getMedian} from './baseline';
+import {createBaseline, getMedian, getSortedMedian} from './baseline';
 import {
   BASELINE_WINDOW_DAY_COUNT,
   DEVIATION_FLOORS,
   MIN_BASELINE_WORKOUT_COUNT,
   ROLLING_EFFORT_DAY_COUNT,
 } from './constants';
-import {findObservedMaximumBpm} from './maximumHeartRate';
+import {ObservedMaximumTracker} from './maximumHeartRate';
 import {RollingWindow} from './rollingWindow';
 import {getStrain} from './strain';
 import {
@@ -41,14 +42,22 @@ export interface MainSport {
 
 function listDailyEfforts(oldestFirst: readonly TrainingWorkout[]): number[] {
   const efforts: number[] = [];
-  oldestFirst.forEach(({date, effort}, index) => {
+  for (let index = 0, dayCount = 0; index < oldestFirst.length; index++) {
+    const {date, effort} = oldestFirst[index];
     if (index > 0 && date === oldestFirst[index - 1].date) {
-      efforts[efforts.length - 1] += effort ?? 0;
+      efforts[dayCount - 1] += effort ?? 0;
     } else {
-      efforts.push(effort ?? 0);
+      efforts[dayCount++] = effort ?? 0;
     }
-  });
+  }
   return efforts;
+}
+
+function createWorkoutWindow(): RollingWindow {
+  return new RollingWindow(
+    BASELINE_WINDOW_DAY_COUNT,
+    MIN_BASELINE_WORKOUT_COUNT,
+  );
 }
 
 export class TrainingScorer {
@@ -56,14 +65,13 @@ export class TrainingScorer {
   readonly workoutScores: WorkoutScore[] = [];
 
   private readonly heartRateWorkouts: TrainingWorkout[];
+  private readonly observedMaximum: ObservedMaximumTracker;
   private readonly effortWorkouts: TrainingWorkout[];
-  private readonly workoutsBySport: Record<Sport, TrainingWorkout[]> = {
-    run: [],
-    walk: [],
-    ride: [],
-    swim: [],
-    other: [],
-  };
+  /** One value for each of the latest `effortWorkouts`. */
+  private readonly workoutEfforts = createWorkoutWindow();
+  private readonly durationsBySport = Object.fromEntries(
+    SPORTS.map(sport => [sport, createWorkoutWindow()]),
+  );
   private readonly effortsByDayIndex = new Map<number, number>();
   private readonly rollingEfforts = new RollingWindow();
   private firstEffortDayIndex: number | null = null;
@@ -79,11 +87,24 @@ export class TrainingScorer {
       countWorkoutsBefore(workouts, firstDate),
     );
     this.heartRateWorkouts = workouts.filter(({peakBpm}) => peakBpm !== null);
-    this.effortWorkouts = earlierWorkouts.filter(({effort}) => effort !== null);
-    earlierWorkouts.forEach(workout =>
-      this.workoutsBySport[workout.sport].push(workout),
+    this.observedMaximum = new ObservedMaximumTracker(
+      this.heartRateWorkouts,
+      firstDate,
     );
-
+    this.effortWorkouts = earlierWorkouts.filter(({effort}) => effort !== null);
+    for (const [sport, sportWorkouts] of Object.entries(
+      groupBy(earlierWorkouts, workout => workout.sport),
+    )) {
+      for (const {date, movingDurationS} of selectWorkoutWindow(
+        sportWorkouts,
+        firstDate,
+      )) {
+        this.durationsBySport[sport].addValue(
+          toDayIndex(date),
+          movingDurationS,
+        );
+      }
+    }
     for (const {date, effort} of selectWorkoutWindow(
       this.effortWorkouts,
       firstDate,
@@ -108,15 +129,15 @@ export class TrainingScorer {
     workouts: readonly DayWorkout[],
     restingBpm: number | null,
   ): {training: TrainingMetrics; mainSport: MainSport | null} {
-    const zones = this.getZones(date, restingBpm);
+    const zones = this.getZones(dayIndex, date, restingBpm);
     workouts.forEach(workout =>
       this.addWorkout(dayIndex, date, workout, zones),
     );
     this.addRollingEffort(dayIndex);
 
     const effort = zones ? (this.effortsByDayIndex.get(dayIndex) ?? 0) : null;
-    const window = selectWorkoutWindow(this.effortWorkouts, date);
-    if (effort === null || window.length < MIN_BASELINE_WORKOUT_COUNT) {
+    const workoutCount = this.workoutEfforts.countValues(dayIndex);
+    if (effort === null || workoutCount < MIN_BASELINE_WORKOUT_COUNT) {
       const heartRateCount = selectWorkoutWindow(
         this.heartRateWorkouts,
         date,
@@ -136,10 +157,11 @@ export class TrainingScorer {
         mainSport: null,
       };
     }
+    const window = this.effortWorkouts.slice(-workoutCount);
     return {
       training: {
         zones,
-        strainWorkoutCount: window.length,
+        strainWorkoutCount: workoutCount,
         effort,
         strain:
           effort === 0
@@ -147,17 +169,18 @@ export class TrainingScorer {
             : getStrain(effort, getMedian(listDailyEfforts(window))),
         rollingEffort: this.compareRollingEffort(dayIndex),
       },
-      mainSport: this.measureMainSport(window, date),
+      mainSport: this.measureMainSport(window, dayIndex),
     };
   }
 
   private getZones(
+    dayIndex: number,
     date: LocalDate,
     restingBpm: number | null,
   ): HeartRateZones | null {
     const maximumBpm =
       this.maximumBpmSetting ??
-      findObservedMaximumBpm(this.heartRateWorkouts, date);
+      this.observedMaximum.getMaximumBpm(dayIndex, date);
     if (
       maximumBpm === null ||
       restingBpm === null ||
@@ -190,7 +213,7 @@ export class TrainingScorer {
       effort,
     };
     this.workoutScores.push({id, date, effort, zoneDurationsS});
-    this.workoutsBySport[sport].push(workout);
+    this.durationsBySport[sport].addValue(dayIndex, movingDurationS);
     if (effort !== null) {
       this.effortWorkouts.push(workout);
       this.addEffort(dayIndex, effort);
@@ -198,6 +221,7 @@ export class TrainingScorer {
   }
 
   private addEffort(dayIndex: number, effort: number): void {
+    this.workoutEfforts.addValue(dayIndex, effort);
     this.effortsByDayIndex.set(
       dayIndex,
       (this.effortsByDayIndex.get(dayIndex) ?? 0) + effort,
@@ -237,19 +261,14 @@ export class TrainingScorer {
 
   private measureMainSport(
     window: readonly TrainingWorkout[],
-    date: LocalDate,
+    dayIndex: number,
   ): MainSport | null {
     const sport = findMainSport(window);
-    const workouts = sport
-      ? selectWorkoutWindow(this.workoutsBySport[sport], date)
+    const durationsS = sport
+      ? this.durationsBySport[sport].listSortedValues(dayIndex)
       : [];
-    if (!sport || workouts.length < MIN_BASELINE_WORKOUT_COUNT) {
-      return null;
-    }
-    return {
-      sport,
-      medianDurationMin:
-        getMedian(workouts.map(workout => workout.movingDurationS)) / 60,
-    };
+    return sport && durationsS.length >= MIN_BASELINE_WORKOUT_COUNT
+      ? {sport, medianDurationMin: getSortedMedian(durationsS) / 60}
+      : null;
   }
 }

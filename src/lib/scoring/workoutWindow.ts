@@ -77,8 +77,9 @@ export function findMainSport(
   workouts: readonly {sport: Sport; effort: number | null}[],
 ): Sport | null {
   const effortsBySport = {run: 0, walk: 0, ride: 0, swim: 0, other: 0};
-  for (let index = 0; index < workouts.length; index++) {
-    effortsBySport[workouts[index].sport] += workouts[index].effort ?? 0;
+  for (let index = 0, count = workouts.length; index < count; index++) {
+    const {sport, effort} = workouts[index];
+    effortsBySport[sport] += effort ?? 0;
   }
   const sport = maxBy(SPORTS, candidate => effortsBySport[candidate]);
   return sport && effortsBySport[sport] > 0 ? sport : null;

@@ -13,17 +13,18 @@ export function getClockDistanceMin(
 /** The median around the clock, which is cut at its widest gap. `minutes` is ascending and not empty. */
 export function getClockMedian(minutes: readonly number[]): number {
   const count = minutes.length;
-  let cutIndex = 0;
   let widestGapMin = minutes[0] + MINUTES_PER_DAY - minutes[count - 1];
+  // No other gap can be wider than one of half a day.
+  if (widestGapMin >= MINUTES_PER_DAY / 2) {
+    return getSortedMedian(minutes);
+  }
+  let cutIndex = 0;
   for (let index = 1; index < count; index++) {
     const gapMin = minutes[index] - minutes[index - 1];
     if (gapMin > widestGapMin) {
       widestGapMin = gapMin;
       cutIndex = index;
     }
-  }
-  if (cutIndex === 0) {
-    return getSortedMedian(minutes);
   }
   const unwrappedMinutes = minutes.map((_, index) =>
     index + cutIndex < count
