@@ -51,6 +51,16 @@ describe('off-route alerts', () => {
     expect(getAlertTypes(...repeat(6, [10, 31]))).toEqual(['offRoute']);
   });
 
+  test('raises one when the clock is set back during the deviation', () => {
+    const fixes = createFixes([0, 0], ...repeat(7, [10, 40])).map(
+      (fix, index) =>
+        index < 2 ? {...fix, timeMs: fix.timeMs + 3_600_000} : fix,
+    );
+    expect(replayFixes(createPath(STRAIGHT), fixes).statusAlertTypes).toContain(
+      'offRoute',
+    );
+  });
+
   test('raises none after 4 s', () => {
     expect(getAlertTypes(...repeat(5, [10, 40]))).toEqual([]);
   });

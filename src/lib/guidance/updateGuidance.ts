@@ -70,9 +70,10 @@ function followRoute(
       radiusM: isOffRoute ? BACK_ON_ROUTE_DISTANCE_M : OFF_ROUTE_DISTANCE_M,
     },
   );
+  // The minimum restarts the count when the phone's clock is set back.
   const deviationStartMs = isMatched
     ? null
-    : (state.deviationStartMs ?? fix.timeMs);
+    : Math.min(state.deviationStartMs ?? Infinity, fix.timeMs);
   const nextState = {
     ...state,
     progress,

@@ -43,6 +43,15 @@ test('converts a position, with a negative heading as unknown', async () => {
   });
 });
 
+test('a negative accuracy does not count as an accurate fix', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
+    onSuccess({...response, coords: {...response.coords, accuracy: -1}}),
+  );
+  expect((await createLocationProvider().getCurrentFix()).accuracyM).toBe(
+    Infinity,
+  );
+});
+
 test('rejects when no fix arrives', async () => {
   Geolocation.getCurrentPosition.mockImplementation((_, onError) =>
     onError({code: 3}),

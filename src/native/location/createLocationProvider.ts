@@ -21,7 +21,7 @@ const WATCH_OPTIONS = {
   maximumAge: 0,
 };
 
-/** Core Location reports an unknown heading or speed as a negative number. */
+/** Core Location reports an unknown accuracy, heading or speed as a negative number. */
 function getKnownValue(value: number | null): number | null {
   return value !== null && value >= 0 ? value : null;
 }
@@ -31,7 +31,7 @@ function toLocationFix({coords, timestamp}: GeolocationResponse): LocationFix {
     lat: coords.latitude,
     lon: coords.longitude,
     timeMs: timestamp,
-    accuracyM: coords.accuracy,
+    accuracyM: getKnownValue(coords.accuracy) ?? Infinity,
     headingDeg: getKnownValue(coords.heading),
     speedMps: getKnownValue(coords.speed),
   };
