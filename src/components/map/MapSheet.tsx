@@ -45,7 +45,10 @@ export function MapSheet({
       }}
       onChange={layout.setSnapIndex}
       onClose={onClose}>
-      <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+      {/* A dialog opened from the sheet is its descendant, and needs the first tap while the keyboard is open. */}
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}>
         <View className="px-3" style={{paddingBottom: bottomInset}}>
           {children}
         </View>
