@@ -4,6 +4,7 @@ import {cpSync, mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {context as createBuildContext, type BuildContext} from 'esbuild';
 import waitOn from 'wait-on';
+import {callableSchemas} from '../../common/callables';
 import {
   FIREBASE_PROJECT_ID,
   FUNCTIONS_URL,
@@ -63,6 +64,13 @@ function waitForStatus(url: string, expectedStatus: number): Promise<void> {
     proxy: false,
     timeout: STARTUP_TIMEOUT_MS,
   });
+}
+
+/** A GET starts a callable's worker, which then answers 400. This keeps cold starts out of the app's timeout. */
+async function waitForCallables(): Promise<void> {
+  for (const name of Object.keys(callableSchemas)) {
+    await waitForStatus(`${FUNCTIONS_URL}/${name}`, 400);
+  }
 }
 
 async function stopProcess(child: ChildProcess): Promise<void> {
@@ -144,9 +152,8 @@ export async function startServers({
     );
   });
   try {
-    // A callable answers a GET with 400 once it is loaded.
     const readiness = Promise.all([
-      waitForStatus(`${FUNCTIONS_URL}/reportDiagnostics`, 400),
+      waitForCallables(),
       waitForStatus(PREVIEW_BUNDLE_URL, 200),
     ]);
     await Promise.race([readiness, ...earlyExits]);
