@@ -14,7 +14,7 @@ import type {Clock} from '../src/services/system';
 import type {HealthSyncResult} from '../src/store/health/healthSyncSlice';
 import {runSync} from '../src/store/health/sync/runSync';
 import type {SyncContext} from '../src/store/health/sync/syncContext';
-import {SqlJsDriver} from './fakes/sqlJsDriver';
+import {openCachingConnection} from './fakes/openCachingConnection';
 
 export interface SyncHarness {
   /** Its fields may be replaced between syncs. */
@@ -26,7 +26,8 @@ export interface SyncHarness {
 }
 
 async function openMemoryConnection(): Promise<SqlConnection> {
-  return new SqlJsDriver(await initSqlJs()).open('health');
+  const {Database} = await initSqlJs();
+  return openCachingConnection(new Database());
 }
 
 /** The app's sync and scoring on an in-memory database, without Redux. */

@@ -1,11 +1,11 @@
 import range from 'lodash/range';
 import {SUMMARY_CONTEXT_DAY_COUNT} from '../../lib/scoring/summary/summarizeDay';
-import {getLocalDayIndex} from '../../lib/time/localDate';
+import {DAY_MS} from '../../lib/time/durations';
 import type {SqlConnection} from '../../services/storage';
 import type {SqlReader} from './recordBatch';
 
 export function getUtcDayIndex(timeMs: number): number {
-  return getLocalDayIndex(timeMs, 0);
+  return Math.floor(timeMs / DAY_MS);
 }
 
 /** Queues for summarizing every date that can depend on records of `utcDayIndexes`. */

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {
   decodeIdHashes,
   decodeSamples,
@@ -19,13 +20,12 @@ export interface SampleBlock {
   samples: Sample[];
 }
 
-export type BlockKey = Omit<SampleBlock, 'samples'>;
+type BlockKey = Omit<SampleBlock, 'samples'>;
 
 export async function readBlocks(
   reader: SqlReader,
   type: SampleType,
-  firstDayIndex: number,
-  lastDayIndex: number,
+  utcDayIndexes: readonly number[],
   yieldToUi?: YieldToUi,
 ): Promise<SampleBlock[]> {
   const rows = await reader.execute<
@@ -34,9 +34,9 @@ export async function readBlocks(
     `SELECT utc_day_index AS utcDayIndex, source, start_ms AS startMs, id_hashes AS idHashes,
        start_offsets AS startOffsets, durations, utc_offsets AS utcOffsets,
        sample_values AS sampleValues, variants
-     FROM sample_blocks WHERE sample_type = ? AND utc_day_index BETWEEN ? AND ?
+     FROM sample_blocks WHERE sample_type = ? AND utc_day_index IN (SELECT value FROM json_each(?))
      ORDER BY utc_day_index, source`,
-    [type, firstDayIndex, lastDayIndex],
+    [type, JSON.stringify(utcDayIndexes)],
   );
   const blocks: SampleBlock[] = [];
   for (const row of rows) {
@@ -62,8 +62,7 @@ export async function readSamples(
   for (const block of await readBlocks(
     reader,
     type,
-    firstDayIndex,
-    lastDayIndex,
+    range(firstDayIndex, lastDayIndex + 1),
     yieldToUi,
   )) {
     mergeSamples(samples, block.samples);

@@ -71,12 +71,14 @@ export async function prepareRecordWrite(
     {...batch, records, skippedIds},
     yieldToUi,
   );
+  // A correction of a skipped record arrives as a change.
+  const updatedIds = batch.replacedInterval ? [] : records.map(({id}) => id);
 
   return async connection => {
     await writeRecords(connection);
-    await connection.executeMany(
-      'DELETE FROM skipped_records WHERE record_type = ? AND id = ?',
-      batch.deletedIds.map(id => [type, id]),
+    await connection.execute(
+      'DELETE FROM skipped_records WHERE record_type = ? AND id IN (SELECT value FROM json_each(?))',
+      [type, JSON.stringify([...batch.deletedIds, ...updatedIds])],
     );
     await connection.executeMany(
       'INSERT OR IGNORE INTO skipped_records VALUES (?, ?)',

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 import range from 'lodash/range';
 import {MAX_STEP_SAMPLE_DURATION_MS} from '../../lib/scoring/constants';
 import {hashId} from '../../lib/sync/hashId';
@@ -23,46 +24,83 @@ import {
   type SampleBlock,
 } from './sampleBlocks';
 
-/** A longer series is split into blocks of its own, so that a block never reaches far past its day. */
+/** A longer series continues in later blocks, so that a block never reaches far past its day. */
 const MAX_SERIES_SPAN_MS = DAY_MS;
 /** The stored copy of an updated heart-rate or step record is sought from this long before its new time. */
 const DENSE_UPDATE_SEARCH_DAY_COUNT = 2;
 const DENSE_TYPES: readonly SampleType[] = ['heartRateSamples', 'stepSamples'];
 
-interface Series {
-  idHash: number;
-  startMs: number;
-  samples: Sample[];
+type BlocksByKey = Map<string, SampleBlock>;
+
+interface Additions {
+  blocksByKey: BlocksByKey;
+  idHashes: number[];
+  earliestMs: number;
 }
 
-async function groupIntoSeries(
+function getBlockKey(utcDayIndex: number, source: string): string {
+  return `${utcDayIndex}:${source}`;
+}
+
+function openBlock(
+  blocksByKey: BlocksByKey,
+  utcDayIndex: number,
+  source: string,
+): SampleBlock {
+  const key = getBlockKey(utcDayIndex, source);
+  const block = blocksByKey.get(key) ?? {utcDayIndex, source, samples: []};
+  blocksByKey.set(key, block);
+  return block;
+}
+
+/** Consecutive records with one id are a series, which stays in the block of its first sample. */
+async function groupIntoBlocks(
   type: SampleType,
   records: readonly SampleRecord[],
   yieldToUi: YieldToUi,
-): Promise<Series[]> {
-  const seriesById = new Map<string, Series>();
+): Promise<Additions> {
+  const blocksByKey: BlocksByKey = new Map();
+  const idHashes: number[] = [];
+  let earliestMs = Infinity;
+  let seriesId: string | undefined;
+  let idHash = 0;
+  let seriesStartMs = 0;
+  let block: SampleBlock | undefined;
+
   const addRecord = (record: SampleRecord): void => {
-    let series = seriesById.get(record.id);
-    if (!series) {
-      series = {idHash: hashId(record.id), startMs: Infinity, samples: []};
-      seriesById.set(record.id, series);
+    const isNewSeries = record.id !== seriesId;
+    if (isNewSeries) {
+      seriesId = record.id;
+      idHash = hashId(seriesId);
+      idHashes.push(idHash);
     }
-    const sample = convertToSample(record, series.idHash);
-    if (sample.startMs < series.startMs) {
-      series.startMs = sample.startMs;
+    const sample = convertToSample(record, idHash);
+    const {startMs, source} = sample;
+    if (
+      isNewSeries ||
+      startMs < seriesStartMs ||
+      startMs > seriesStartMs + MAX_SERIES_SPAN_MS
+    ) {
+      seriesStartMs = startMs;
+      earliestMs = startMs < earliestMs ? startMs : earliestMs;
     }
     if (
-      type !== 'stepSamples' ||
-      getDurationMs(sample) <= MAX_STEP_SAMPLE_DURATION_MS
+      type === 'stepSamples' &&
+      getDurationMs(sample) > MAX_STEP_SAMPLE_DURATION_MS
     ) {
-      series.samples.push(sample);
+      return;
     }
+    const utcDayIndex = getUtcDayIndex(seriesStartMs);
+    if (block?.utcDayIndex !== utcDayIndex || block.source !== source) {
+      block = openBlock(blocksByKey, utcDayIndex, source);
+    }
+    block.samples.push(sample);
   };
   for (const slice of chunk(records, RECORDS_PER_SLICE)) {
     slice.forEach(addRecord);
     await yieldToUi();
   }
-  return Array.from(seriesById.values());
+  return {blocksByKey, idHashes, earliestMs};
 }
 
 /** The days of the stored copies that a page of changes replaces or deletes. */
@@ -70,21 +108,14 @@ async function findChangedDays(
   reader: SqlReader,
   type: SampleType,
   batch: RecordBatch<SampleRecord>,
-  seriesList: readonly Series[],
+  {idHashes, earliestMs}: Additions,
   yieldToUi: YieldToUi,
 ): Promise<number[]> {
-  const earliestMs = seriesList.reduce(
-    (minMs, {startMs}) => Math.min(minMs, startMs),
-    Infinity,
-  );
-  const isBounded = DENSE_TYPES.includes(type) && seriesList.length > 0;
+  const isBounded = DENSE_TYPES.includes(type) && idHashes.length > 0;
   const minDayIndex = isBounded
     ? getUtcDayIndex(earliestMs) - DENSE_UPDATE_SEARCH_DAY_COUNT
     : 0;
-  const updatedHashes = [
-    ...seriesList.map(series => series.idHash),
-    ...batch.skippedIds.map(hashId),
-  ];
+  const updatedHashes = [...idHashes, ...batch.skippedIds.map(hashId)];
   return [
     ...(await findDaysWithIds(
       reader,
@@ -124,67 +155,51 @@ function getSampleKey({idHash, startMs}: Sample): number {
   return idHash + startMs;
 }
 
-/** Stored blocks, with removals and additions applied in memory. */
-class BlockChanges {
-  readonly changedBlocks = new Set<SampleBlock>();
-  private readonly blocksByKey = new Map<string, SampleBlock>();
-  private readonly removedOffsetsMin = new Map<number, number>();
-
-  loadBlock(block: SampleBlock, removedHashes: ReadonlySet<number>): void {
-    const storedCount = block.samples.length;
-    block.samples = block.samples.filter(sample => {
-      const isRemoved = removedHashes.has(sample.idHash);
-      if (isRemoved) {
-        this.removedOffsetsMin.set(getSampleKey(sample), sample.utcOffsetMin);
-      }
-      return !isRemoved;
-    });
-    this.blocksByKey.set(`${block.utcDayIndex}:${block.source}`, block);
-    if (block.samples.length < storedCount) {
-      this.changedBlocks.add(block);
-    }
-  }
-
-  addSeries(series: Series): void {
-    const hasRemovals = this.removedOffsetsMin.size > 0;
-    let block: SampleBlock | undefined;
-    series.samples.forEach(sample => {
-      const utcDayIndex = getBlockDayIndex(series, sample);
-      if (
-        block?.utcDayIndex !== utcDayIndex ||
-        block.source !== sample.source
-      ) {
-        block = this.openBlock(utcDayIndex, sample.source);
-      }
-      // An offset that came from the phone's zone would differ after travel, so the first one stays.
-      if (hasRemovals) {
-        sample.utcOffsetMin =
-          this.removedOffsetsMin.get(getSampleKey(sample)) ??
-          sample.utcOffsetMin;
-      }
-      block.samples.push(sample);
-    });
-  }
-
-  private openBlock(utcDayIndex: number, source: string): SampleBlock {
-    const key = `${utcDayIndex}:${source}`;
-    const block = this.blocksByKey.get(key) ?? {
-      utcDayIndex,
-      source,
-      samples: [],
-    };
-    this.blocksByKey.set(key, block);
-    this.changedBlocks.add(block);
-    return block;
-  }
-}
-
-function getBlockDayIndex(series: Series, sample: Sample): number {
-  return getUtcDayIndex(
-    sample.startMs - series.startMs <= MAX_SERIES_SPAN_MS
-      ? series.startMs
-      : sample.startMs,
+/** Adds to `blocksByKey` what the batch leaves of the stored samples, in each block that it changes. */
+async function mergeStoredBlocks(
+  storedBlocks: readonly SampleBlock[],
+  {deletedIds, skippedIds, replacedInterval}: RecordBatch<SampleRecord>,
+  {blocksByKey, idHashes}: Additions,
+  yieldToUi: YieldToUi,
+): Promise<void> {
+  const removedHashes = new Set([
+    ...idHashes,
+    ...deletedIds.map(hashId),
+    ...skippedIds.map(hashId),
+  ]);
+  const removedOffsetsMin = new Map<number, number>();
+  const addedSampleLists = [...blocksByKey.values()].map(
+    block => block.samples,
   );
+  for (const stored of storedBlocks) {
+    if (replacedInterval) {
+      listIdsStartingIn(stored, replacedInterval).forEach(idHash =>
+        removedHashes.add(idHash),
+      );
+    }
+    const [removedSamples, keptSamples] = partition(stored.samples, sample =>
+      removedHashes.has(sample.idHash),
+    );
+    removedSamples.forEach(sample =>
+      removedOffsetsMin.set(getSampleKey(sample), sample.utcOffsetMin),
+    );
+    if (
+      removedSamples.length > 0 ||
+      blocksByKey.has(getBlockKey(stored.utcDayIndex, stored.source))
+    ) {
+      const block = openBlock(blocksByKey, stored.utcDayIndex, stored.source);
+      block.samples = keptSamples.concat(block.samples);
+    }
+    await yieldToUi();
+  }
+  // An offset that came from the phone's zone would differ after travel, so the first one stays.
+  for (const samples of addedSampleLists) {
+    samples.forEach(sample => {
+      sample.utcOffsetMin =
+        removedOffsetsMin.get(getSampleKey(sample)) ?? sample.utcOffsetMin;
+    });
+    await yieldToUi();
+  }
 }
 
 export async function prepareSampleWrite(
@@ -194,53 +209,28 @@ export async function prepareSampleWrite(
   yieldToUi: YieldToUi,
 ): Promise<PreparedWrite> {
   const {replacedInterval} = batch;
-  const seriesList = await groupIntoSeries(type, batch.records, yieldToUi);
+  const additions = await groupIntoBlocks(type, batch.records, yieldToUi);
   const dayIndexes = new Set(
     replacedInterval
       ? range(
           getUtcDayIndex(replacedInterval.startMs),
           getUtcDayIndex(replacedInterval.endMs - 1) + 1,
         )
-      : await findChangedDays(reader, type, batch, seriesList, yieldToUi),
+      : await findChangedDays(reader, type, batch, additions, yieldToUi),
   );
-  const removedHashes = new Set(
-    [...batch.deletedIds, ...batch.skippedIds].map(hashId),
+  additions.blocksByKey.forEach(block => dayIndexes.add(block.utcDayIndex));
+  const storedBlocks = await readBlocks(
+    reader,
+    type,
+    [...dayIndexes],
+    yieldToUi,
   );
-  const slices = chunk(seriesList, RECORDS_PER_SLICE);
-  for (const slice of slices) {
-    slice.forEach(series => {
-      removedHashes.add(series.idHash);
-      series.samples.forEach(sample =>
-        dayIndexes.add(getBlockDayIndex(series, sample)),
-      );
-    });
-    await yieldToUi();
-  }
-
-  const changes = new BlockChanges();
-  for (const dayIndex of dayIndexes) {
-    for (const block of await readBlocks(
-      reader,
-      type,
-      dayIndex,
-      dayIndex,
-      yieldToUi,
-    )) {
-      if (replacedInterval) {
-        listIdsStartingIn(block, replacedInterval).forEach(idHash =>
-          removedHashes.add(idHash),
-        );
-      }
-      changes.loadBlock(block, removedHashes);
-    }
-  }
-  for (const slice of slices) {
-    slice.forEach(series => changes.addSeries(series));
-    await yieldToUi();
+  if (storedBlocks.length > 0) {
+    await mergeStoredBlocks(storedBlocks, batch, additions, yieldToUi);
   }
 
   return async connection => {
-    const blocks = [...changes.changedBlocks];
+    const blocks = [...additions.blocksByKey.values()];
     for (const block of blocks) {
       await writeBlock(connection, type, block);
       await yieldToUi();

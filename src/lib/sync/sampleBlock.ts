@@ -194,10 +194,10 @@ export function decodeSamples(
     count,
   );
   const variants = expandColumn(columns.variants, count);
-  const samples: Sample[] = [];
+  const samples = new Array<Sample>(count);
   for (let index = 0; index < count; index++) {
     const startMs = blockStartMs + startOffsets[index];
-    samples.push({
+    samples[index] = {
       idHash: idHashes[index],
       source,
       utcOffsetMin: utcOffsets[index],
@@ -205,7 +205,7 @@ export function decodeSamples(
       endMs: startMs + durations[index],
       value: values[index],
       variant: VARIANTS[variants[index]],
-    });
+    };
   }
   return samples;
 }

@@ -1,8 +1,9 @@
-import {appActivated} from '../appLifecycle';
+import {appActivated, appDataErased} from '../appLifecycle';
 import {baseApi} from '../baseApi';
 import {selectFirstVisibleDate} from '../entitlement/entitlementSelectors';
 import type {StartListening} from '../listeners';
 import type {RootState} from '../storeTypes';
+import {eraseHealthData} from './eraseHealthData';
 import {syncHealth} from './syncHealth';
 
 const SYNC_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
@@ -22,6 +23,13 @@ export function addHealthListeners(startListening: StartListening): void {
           select => select(state) !== select(previousState),
         )),
     effect: (_, {dispatch}) => dispatch(syncHealth()),
+  });
+
+  // A sync can start between the erasure of the database and the reset of the settings.
+  startListening({
+    predicate: (action, state) =>
+      appDataErased.match(action) && state.healthSync.status !== 'idle',
+    effect: (_, {dispatch}) => dispatch(eraseHealthData()),
   });
 
   startListening({

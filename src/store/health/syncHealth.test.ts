@@ -9,9 +9,11 @@ import {
 } from '../../../test/fixtures/healthRecordBuilders';
 import {grantPremium} from '../../../test/grantPremium';
 import {ALL_DATES} from '../../db/health/createHealthHistory';
+import {HealthStoreInaccessibleError} from '../../services/healthStoreInaccessibleError';
 import {appActivated} from '../appLifecycle';
 import {clockTicked, readClock} from '../clock/clockSlice';
 import {openAppStore} from '../openAppStore';
+import {eraseAppData} from '../settings/eraseAppData';
 import {settingsChanged, storedSettings} from '../settings/settingsSlice';
 import {eraseHealthData} from './eraseHealthData';
 import {getVisibleHistory} from './getVisibleHistory';
@@ -161,6 +163,27 @@ test('a failure resolves, and is shown in the state', async () => {
   expect(store.getState().healthSync.status).toBe('failed');
 });
 
+test('an inaccessible store is not recorded as a diagnostic', async () => {
+  const {store, source, services} = await openStore();
+  source.failure = new HealthStoreInaccessibleError();
+
+  await store.dispatch(syncHealth());
+
+  expect(services.crashReporter.records).toEqual([]);
+});
+
+test('a fault that follows an inaccessible read is recorded', async () => {
+  const {store, source, services} = await openStore();
+  source.failure = new TypeError('fault');
+  jest
+    .spyOn(source, 'createCursor')
+    .mockRejectedValueOnce(new HealthStoreInaccessibleError());
+
+  await store.dispatch(syncHealth());
+
+  expect(services.crashReporter.records).toHaveLength(1);
+});
+
 test.each(['denied', 'notRequested'])(
   'a store whose types are all %s says so',
   async status => {
@@ -190,6 +213,18 @@ test('erasing during a sync leaves no record in the file', async () => {
   expect(
     Buffer.from(services.sqlDriver.databases.health.export()).includes('watch'),
   ).toBe(false);
+});
+
+test('a sync that starts while the app is being reset leaves no record', async () => {
+  const {store, services} = await openOnboardedStore();
+  jest
+    .spyOn(services.keyValueStorage, 'clear')
+    .mockImplementationOnce(() => store.dispatch(syncHealth()));
+
+  await store.dispatch(eraseAppData());
+  await waitForTasks(store);
+
+  expect(await getToday(store)).toBeUndefined();
 });
 
 test('a sync after erasing imports everything again', async () => {

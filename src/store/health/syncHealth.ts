@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import {HealthStoreInaccessibleError} from '../../services/healthStoreInaccessibleError';
 import type {AppThunk} from '../storeTypes';
 import {
   healthSyncFailed,
@@ -23,10 +24,13 @@ export function syncHealth(): AppThunk<Promise<void>> {
         try {
           dispatch(healthSyncSucceeded(await runSync(context)));
         } catch (error) {
-          if (!(error instanceof SyncCancelledError)) {
-            services.crashReporter.record(error, 'syncHealth');
-            dispatch(healthSyncFailed());
+          if (error instanceof SyncCancelledError) {
+            return;
           }
+          if (!(error instanceof HealthStoreInaccessibleError)) {
+            services.crashReporter.record(error, 'syncHealth');
+          }
+          dispatch(healthSyncFailed());
         }
       }),
       // The task handles its own errors; what remains is cancellation before its start.

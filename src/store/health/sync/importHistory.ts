@@ -14,14 +14,18 @@ import type {
 import type {RecordPage} from '../../../services/healthSource';
 import {notifyRecordsWritten, type SyncContext} from './syncContext';
 
-/** Dense types take short chunks to bound memory; sparse ones take long chunks to spare the store's quota. */
+/**
+ * Dense types take short chunks to bound memory; sparse ones take long chunks to
+ * spare the store's quota. Today's first score needs 65 days (the baseline window,
+ * its context, today and tomorrow), so the costly types' chunks divide 66.
+ */
 const CHUNK_DAY_COUNTS: Record<HealthRecordType, number> = {
-  sleepSamples: 64,
-  hrvSamples: 64,
-  heartRateSamples: 8,
+  sleepSamples: 66,
+  hrvSamples: 66,
+  heartRateSamples: 11,
   restingHeartRateSamples: 256,
-  stepSamples: 32,
-  workouts: 32,
+  stepSamples: 33,
+  workouts: 33,
   bloodPressureReadings: 256,
 };
 

@@ -172,6 +172,15 @@ test('impossible records are skipped, and counted once', async () => {
   expect((await getToday()).recovery).toBe(50);
 });
 
+test('a corrected record is no longer counted as skipped', async () => {
+  const {source, runSync} = await openSyncedHarness(
+    mergeRecords(buildNight(19, {restingBpm: 900})),
+  );
+  source.addRecords(buildNight(19));
+
+  expect((await runSync()).skippedRecordCount).toBe(0);
+});
+
 test('only new, distinct workouts are reported as added', async () => {
   const {source, runSync} = await openHarness();
   expect(await runSync()).toMatchObject({

@@ -10,6 +10,7 @@ import {
   type HealthRecordType,
 } from '../../../models/healthRecords';
 import type {HealthSource} from '../../../services/healthSource';
+import {HealthStoreInaccessibleError} from '../../../services/healthStoreInaccessibleError';
 import type {HealthStoreState, HealthSyncResult} from '../healthSyncSlice';
 import {applyChanges} from './applyChanges';
 import {
@@ -122,7 +123,11 @@ export async function runSync(context: SyncContext): Promise<HealthSyncResult> {
     storeState === 'available' ? await readStore(context, attempt) : [];
   await updateMetrics(context);
   if (storeState === null || errors.length > 0) {
-    throw errors[0];
+    // An expected refusal must not hide a fault.
+    throw (
+      errors.find(error => !(error instanceof HealthStoreInaccessibleError)) ??
+      errors[0]
+    );
   }
   return {
     storeState,

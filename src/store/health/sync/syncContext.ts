@@ -1,5 +1,6 @@
 import type {Database} from '../../../db/database';
 import type {YieldToUi} from '../../../db/health/recordBatch';
+import {yieldToEventLoop} from '../../../lib/async/yieldToEventLoop';
 import type {HealthRecordType} from '../../../models/healthRecords';
 import type {Settings} from '../../../models/settings';
 import type {HealthSource} from '../../../services/healthSource';
@@ -39,7 +40,7 @@ export function createYieldToUi(isCancelled: () => boolean): YieldToUi {
   let sliceStartMs = Date.now();
   return async () => {
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = Date.now();
     }
     if (isCancelled()) {
