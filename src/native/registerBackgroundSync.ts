@@ -6,6 +6,7 @@ import {clockTicked, readClock} from '../store/clock/clockSlice';
 import {syncHealth} from '../store/health/syncHealth';
 import {waitForNotificationUpdates} from '../store/notifications/updateNotifications';
 import {getAppStore} from '../store/openAppStore';
+import {waitForCompanionUpdates} from '../store/widgets/companionQueue';
 import {removeExpiredTemporaryFiles} from './files';
 import {createHealthObserver} from './health/healthStore';
 
@@ -23,6 +24,7 @@ async function runBackgroundSync(
     if (store.getState().settings.isOnboardingComplete) {
       await store.dispatch(syncHealth());
       await store.dispatch(waitForNotificationUpdates());
+      await store.dispatch(waitForCompanionUpdates());
     }
     await removeExpiredTemporaryFiles();
     return store.getState().healthSync.status === 'failed'

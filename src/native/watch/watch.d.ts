@@ -1,0 +1,3 @@
+import type {Watch} from '../../services/watch';
+
+export const watch: Watch;
