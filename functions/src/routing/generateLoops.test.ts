@@ -232,12 +232,16 @@ describe('where the network has no circuit', () => {
 
   const road = buildMap({drawing: 'S---------A', ways: {SA: {}}});
 
-  test('an out-and-back turns at half the target', () => {
-    expect(findBestLoop(road, 1_500)).toMatchObject({
-      distanceM: expect.closeTo(1_500, 0),
-      maneuvers: [{type: 'uTurn', distanceFromStartM: 750}],
-    });
-  });
+  test.each(['SA', 'AS'])(
+    'an out-and-back on way %s turns at half the target',
+    letters => {
+      const map = buildMap({drawing: 'S---------A', ways: {[letters]: {}}});
+      expect(findBestLoop(map, 1_500)).toMatchObject({
+        distanceM: expect.closeTo(1_500, 0),
+        maneuvers: [{type: 'uTurn', distanceFromStartM: 750}],
+      });
+    },
+  );
 
   test('an out-and-back may turn early at the end of the road, within tolerance', () => {
     expect(findBestLoop(road, 2_150).distanceM).toBeCloseTo(2_000, 0);

@@ -8,7 +8,6 @@ import {roundCoordinate} from './graph/edgePoints';
 import {findEdgesNear, MAX_CONNECTOR_LENGTH_M} from './graph/findEdgesNear';
 import {insertEntryNode} from './graph/listEntries';
 import {loadGraph} from './graph/loadGraph';
-
 import {getRegionAt, loadRoutingArea} from './loadRoutingArea';
 import type {Loop} from './loops/evaluateLoop';
 import {findOutAndBack} from './loops/findOutAndBack';

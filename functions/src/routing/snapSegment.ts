@@ -10,7 +10,6 @@ import {containsEdge} from './graph/components';
 import {findEdgesNear} from './graph/findEdgesNear';
 import {insertEntryNode, listEntries, type Entry} from './graph/listEntries';
 import type {RoadGraph} from './graph/roadGraph';
-
 import {getRegionAt, loadRoutingArea} from './loadRoutingArea';
 import {createPath} from './path/createPath';
 import {ShortestPathTree} from './search/shortestPathTree';

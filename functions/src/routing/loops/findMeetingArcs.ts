@@ -8,7 +8,6 @@ import {
 import {getEdgeCost, getPathCost, getTurnCost} from '../search/arcCosts';
 import type {ShortestPathTree} from '../search/shortestPathTree';
 import type {Weighting} from '../search/weighting';
-
 import {estimateScore, getDistancePenalty, OVERLAP_WEIGHT} from './loopScore';
 import type {LoopSearch, TreeSums} from './loopSearch';
 import {getSweptAreaM2, sumSweptAreasM2} from './sweptArea';

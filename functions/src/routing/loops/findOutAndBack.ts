@@ -10,9 +10,31 @@ import {
   reverseArcs,
 } from '../graph/roadGraph';
 import {splitEdge} from '../graph/splitEdge';
+import type {TreeOptions} from '../search/shortestPathTree';
 import {getWeighting} from '../search/weighting';
 import {evaluateLoop, type Loop} from './evaluateLoop';
 import type {LoopSearch} from './loopSearch';
+
+/** Grows the forward tree from the start, on the edges that are open in both directions. */
+function growTwoWayTree(
+  {graph, startNode, forwardTree}: LoopSearch,
+  nodes: NodeSet,
+  limit: Pick<TreeOptions, 'shouldExpand' | 'goal'>,
+): void {
+  const edgePenalties = new Float32Array(graph.edgeCount).map((_, edge) => {
+    const arc = getForwardArc(edge);
+    return graph.isArcOpen[arc] && graph.isArcOpen[getReverseArc(arc)]
+      ? 0
+      : Infinity;
+  });
+  forwardTree.grow({
+    root: startNode,
+    nodes,
+    weighting: getWeighting(graph.sport, 'quiet'),
+    edgePenalties,
+    ...limit,
+  });
+}
 
 /**
  * The last resort: out along one path for half the target, or as far as `component` reaches, and back.
@@ -24,21 +46,9 @@ export function findOutAndBack(
 ): Loop | null {
   const {graph, forwardTree: tree} = search;
   const halfM = search.networkTargetM / 2;
-  const edgePenalties = new Float32Array(graph.edgeFlags.length).map(
-    (_, edge) => {
-      const arc = getForwardArc(edge);
-      return graph.isArcOpen[arc] && graph.isArcOpen[getReverseArc(arc)]
-        ? 0
-        : Infinity;
-    },
-  );
-  const options = {
-    root: search.startNode,
-    nodes: component,
-    weighting: getWeighting(graph.sport, 'quiet'),
-    edgePenalties,
-  };
-  tree.grow({...options, shouldExpand: (_, lengthM) => lengthM <= halfM});
+  growTwoWayTree(search, component, {
+    shouldExpand: (_, lengthM) => lengthM <= halfM,
+  });
 
   const nodes = [...tree.settledNodes.subarray(1)];
   const beyondNodes = nodes.filter(node => tree.lengthsM[node] > halfM);
@@ -63,7 +73,7 @@ export function findOutAndBack(
       getLocationAtDistance(getArcPoints(graph, getForwardArc(edge)), offsetM),
     );
     component[turningNode] = 1;
-    tree.grow({...options, goal: turningNode});
+    growTwoWayTree(search, component, {goal: turningNode});
   }
   const outboundArcs = tree.getArcsTo(turningNode);
   return evaluateLoop(

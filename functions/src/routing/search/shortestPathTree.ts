@@ -126,8 +126,13 @@ export class ShortestPathTree {
     this.settledNodes = settledBuffer.subarray(0, settledCount);
   }
 
-  /** The arcs from the root to `node`, which must be settled. */
+  /** The arcs from the root to `node`. */
   getArcsTo(node: number): number[] {
+    if (!this.isSettled[node]) {
+      throw new Error(
+        `node ${node} is not settled in the tree with root ${this.root}`,
+      );
+    }
     const arcs: number[] = [];
     for (
       let current = node;
