@@ -21,7 +21,7 @@ const COLOR_TOKENS = [
   'sleep-tint',
 ];
 
-// Spacing is in px and type in rem, so that only text follows the text size.
+// Spacing is in px. A length in rem follows the user's text size: ThemeProvider sets the unit.
 const spacing = Object.fromEntries(
   Object.entries(defaultTheme.spacing).map(([key, value]) => [
     key,
@@ -29,8 +29,15 @@ const spacing = Object.fromEntries(
   ]),
 );
 
+// React Native scales text itself, so rem would scale it twice. A browser scales only rem.
+function toTextLength(lengthPt) {
+  return ['ios', 'android'].includes(process.env.NATIVEWIND_OS)
+    ? `${lengthPt}px`
+    : `${lengthPt / 16}rem`;
+}
+
 function defineFontSize(sizePt, lineHeightPt) {
-  return [`${sizePt / 16}rem`, `${lineHeightPt / 16}rem`];
+  return [toTextLength(sizePt), toTextLength(lineHeightPt)];
 }
 
 /** @type {import('tailwindcss').Config} */
@@ -56,6 +63,8 @@ module.exports = {
         value: defineFontSize(22, 28),
         heading: defineFontSize(16, 22),
         body: defineFontSize(15, 21),
+        // A line height would push a TextInput's text off centre on iOS.
+        input: toTextLength(15),
         caption: defineFontSize(13, 18),
         micro: defineFontSize(11, 14),
       },

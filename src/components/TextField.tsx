@@ -21,7 +21,7 @@ function Input({label, className = '', ...props}: InputProps): ReactElement {
       placeholderTextColor={colors.muted}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`min-h-12 font-rubik text-[0.9375rem] text-primary ${className}`}
+      className={`min-h-12 font-rubik text-input text-primary ${className}`}
       {...props}
     />
   );

@@ -1,16 +1,20 @@
 import kebabCase from 'lodash/kebabCase';
 import mapKeys from 'lodash/mapKeys';
-import {vars} from 'nativewind';
+import {colorScheme as nativeColorScheme, rem, vars} from 'nativewind';
 import {
   createContext,
   useContext,
+  useLayoutEffect,
   useMemo,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useColorScheme, View} from 'react-native';
+import {useColorScheme, useWindowDimensions, View} from 'react-native';
+import {MAX_FONT_SCALE} from '../constants/layout';
 import type {Settings} from '../models/settings';
 import {createTheme, type Theme} from './palette';
+
+const DEFAULT_REM_PT = 16;
 
 const ThemeContext = createContext<Theme>(createTheme('light', 'blue'));
 
@@ -50,6 +54,11 @@ export function ThemeProvider({
     () => createTheme(resolvedScheme, accent),
     [resolvedScheme, accent],
   );
+  // System alerts, pickers, share sheets and keyboards follow the app's setting.
+  useLayoutEffect(() => nativeColorScheme.set(colorScheme), [colorScheme]);
+  // Widths in rem grow with the text, so that rows wrap at large text sizes.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  useLayoutEffect(() => rem.set(DEFAULT_REM_PT * fontScale), [fontScale]);
   return (
     <ThemeContext value={theme}>
       <ThemeScope>{children}</ThemeScope>
