@@ -1,5 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, View, type ScrollViewProps} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import {useScreenInsets} from '../hooks/useScreenInsets';
 import {Backdrop} from './Backdrop';
 import {Text} from './Text';
@@ -39,25 +44,27 @@ export function TabScreen({
   return (
     <View className="flex-1 bg-screen" style={{paddingTop: insets.top}}>
       {hasBackdrop && <Backdrop />}
-      {isScrollable ? (
-        <ScrollView
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          showsVerticalScrollIndicator={false}>
-          <View
-            className="gap-2.5 px-3"
-            style={{paddingBottom: insets.tabBarBottom}}>
+      {/* Android does not resize an edge-to-edge window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
+        {isScrollable ? (
+          <ScrollView
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}>
+            <View
+              className="gap-2.5 px-3"
+              style={{paddingBottom: insets.tabBarBottom}}>
+              {header}
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1 gap-2.5 px-3">
             {header}
             {children}
           </View>
-        </ScrollView>
-      ) : (
-        <View className="flex-1 gap-2.5 px-3">
-          {header}
-          {children}
-        </View>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </View>
   );
 }
