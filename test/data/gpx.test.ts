@@ -13,17 +13,17 @@ const readParts = fileName =>
 
 test.each(expectations.filter(([, expected]) => expected.route_m !== null))(
   '%s has the expected length',
-  (fileName, expected) => {
+  async (fileName, expected) => {
     expect(
-      Math.abs(readParts(fileName)[0].distanceM - expected.route_m),
+      Math.abs((await readParts(fileName))[0].distanceM - expected.route_m),
     ).toBeLessThan(0.2);
   },
 );
 
 test.each(expectations.filter(([, expected]) => expected.route_m === null))(
   '%s is unreadable',
-  fileName => {
-    expect(() => readParts(fileName)).toThrow(
+  async fileName => {
+    await expect(readParts(fileName)).rejects.toThrow(
       expect.objectContaining({code: 'unreadable'}),
     );
   },
@@ -36,26 +36,34 @@ const recordedFileNames = expectations
 describe.each(recordedFileNames)(
   '%s replayed with 12 m of bias and 4 m of noise',
   fileName => {
-    const [{points}] = readParts(fileName);
-    const path = createGuidancePath({...createRoutePath(points), sport: 'run'});
-    const fixes = points.map(point => createFix(point, point.timeMs));
-    const replays = Array.from({length: 10}, (_, seed) =>
-      replayFixes(path, addGpsError(fixes, {biasM: 12, noiseM: 4, seed})),
-    );
+    let replays;
+    let trueDistancesM;
 
-    // The path keeps a subset of the recorded points, so each fix lies at or before the next kept vertex.
-    let vertex = 0;
-    const trueDistancesM = points.map(point => {
-      const distanceM = path.distancesM[vertex];
-      const {lat, lon} = path.positions[vertex];
-      if (
-        vertex < path.positions.length - 1 &&
-        Math.abs(point.lat - lat) < 6e-7 &&
-        Math.abs(point.lon - lon) < 6e-7
-      ) {
-        vertex++;
-      }
-      return distanceM;
+    beforeAll(async () => {
+      const [{points}] = await readParts(fileName);
+      const path = createGuidancePath({
+        ...createRoutePath(points),
+        sport: 'run',
+      });
+      const fixes = points.map(point => createFix(point, point.timeMs));
+      replays = Array.from({length: 10}, (_, seed) =>
+        replayFixes(path, addGpsError(fixes, {biasM: 12, noiseM: 4, seed})),
+      );
+
+      // The path keeps a subset of the recorded points, so each fix lies at or before the next kept vertex.
+      let vertex = 0;
+      trueDistancesM = points.map(point => {
+        const distanceM = path.distancesM[vertex];
+        const {lat, lon} = path.positions[vertex];
+        if (
+          vertex < path.positions.length - 1 &&
+          Math.abs(point.lat - lat) < 6e-7 &&
+          Math.abs(point.lon - lon) < 6e-7
+        ) {
+          vertex++;
+        }
+        return distanceM;
+      });
     });
 
     test('arrives without a false alert', () => {

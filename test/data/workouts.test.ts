@@ -18,16 +18,22 @@ const RECORDINGS = [
   ['garmin_basecamp_bom.gpx', 'walk'],
 ];
 
-function readRecord(fileName, sport) {
-  const track = parseGpx(
-    fs.readFileSync(getDataPath('gpx', fileName)),
+async function readRecord(fileName, sport) {
+  const track = (
+    await parseGpx(fs.readFileSync(getDataPath('gpx', fileName)))
   ).segments.flatMap(segment => segment.points);
   return createWorkoutRecord({sport, track, startMs: track[0].timeMs});
 }
 
 describe.each(RECORDINGS)('%s as a %s', (fileName, sport) => {
-  const record = readRecord(fileName, sport);
-  const {distanceM, bestEfforts} = measureWorkout(record);
+  let record;
+  let distanceM;
+  let bestEfforts;
+
+  beforeAll(async () => {
+    record = await readRecord(fileName, sport);
+    ({distanceM, bestEfforts} = measureWorkout(record));
+  });
 
   it.each([1000, 1609.344])(
     'has splits of %d m that sum to its distance',

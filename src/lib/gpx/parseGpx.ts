@@ -1,4 +1,6 @@
+import memoize from 'lodash/memoize';
 import type {TNode} from 'txml/txml';
+import {mapInChunks} from '../async/mapInChunks';
 import {GpxError} from './gpxError';
 import {packTrackPoints, parsePoints, type GpxPoint} from './parsePoints';
 import {decodeXml, findChildren, getChildText, parseXml} from './parseXml';
@@ -19,10 +21,11 @@ export interface GpxDocument {
   segments: GpxSegment[];
 }
 
-function parseRootElement(bytes: Uint8Array): TNode {
+async function parseRootElement(bytes: Uint8Array): Promise<TNode> {
   let document: TNode;
   try {
-    document = parseXml(packTrackPoints(decodeXml(bytes)));
+    const chunks = await mapInChunks(await decodeXml(bytes), packTrackPoints);
+    document = parseXml(chunks.join(''));
   } catch (error) {
     throw new GpxError('unreadable', 'The file is not well-formed XML', {
       cause: error,
@@ -38,38 +41,65 @@ function parseRootElement(bytes: Uint8Array): TNode {
   return root;
 }
 
-/** Reads GPX 1.0 and 1.1. Throws a `GpxError`. */
-export function parseGpx(bytes: Uint8Array): GpxDocument {
-  const root = parseRootElement(bytes);
+/** The element that holds the points, and the `trk` or `rte` that names them. */
+interface SegmentSource {
+  container: TNode;
+  parent: TNode;
+}
+
+function getName(element: TNode, prefix: string): string | null {
+  return getChildText(element, `${prefix}name`) || null;
+}
+
+/** Leaves out the segments that have no points. */
+async function parseSegments(
+  sources: SegmentSource[],
+  pointTagName: string,
+  prefix: string,
+): Promise<GpxSegment[]> {
+  const describe = memoize((parent: TNode) => ({
+    name: getName(parent, prefix),
+    type: getChildText(parent, `${prefix}type`),
+  }));
+  const segments = sources.map(({parent}): GpxSegment => ({
+    ...describe(parent),
+    points: [],
+  }));
+  // One pass over all segments, so that it also yields in a file of many short ones.
+  const nodes = sources.flatMap(({container}, index) =>
+    container.children.map(node => ({node, points: segments[index].points})),
+  );
+  await mapInChunks(nodes, ({node, points}) =>
+    parsePoints(node, pointTagName, prefix).forEach(point =>
+      points.push(point),
+    ),
+  );
+  return segments.filter(segment => segment.points.length > 0);
+}
+
+/** Reads GPX 1.0 and 1.1, yielding to the event loop. Rejects with a `GpxError`. */
+export async function parseGpx(bytes: Uint8Array): Promise<GpxDocument> {
+  const root = await parseRootElement(bytes);
   const prefix = root.tagName.slice(0, -'gpx'.length);
-  const getName = (element: TNode): string | null =>
-    getChildText(element, `${prefix}name`) || null;
-  const describe = (element: TNode): Omit<GpxSegment, 'points'> => ({
-    name: getName(element),
-    type: getChildText(element, `${prefix}type`),
-  });
-  const hasPoints = (segment: GpxSegment): boolean => segment.points.length > 0;
+  const trackSources = findChildren(root, `${prefix}trk`).flatMap(parent =>
+    findChildren(parent, `${prefix}trkseg`).map(container => ({
+      container,
+      parent,
+    })),
+  );
+  const routeSources = findChildren(root, `${prefix}rte`).map(route => ({
+    container: route,
+    parent: route,
+  }));
 
-  const readTracks = (): GpxSegment[] =>
-    findChildren(root, `${prefix}trk`).flatMap(track => {
-      const description = describe(track);
-      return findChildren(track, `${prefix}trkseg`).map(segment => ({
-        ...description,
-        points: parsePoints(segment, 'trkpt', prefix),
-      }));
-    });
-  const readRoutes = (): GpxSegment[] =>
-    findChildren(root, `${prefix}rte`).map(route => ({
-      ...describe(route),
-      points: parsePoints(route, 'rtept', prefix),
-    }));
-
-  const trackSegments = readTracks().filter(hasPoints);
+  const trackSegments = await parseSegments(trackSources, 'trkpt', prefix);
   // GPX 1.0 has no metadata element: the root holds the name.
   const [metadata = root] = findChildren(root, `${prefix}metadata`);
   return {
-    name: getName(metadata),
+    name: getName(metadata, prefix),
     segments:
-      trackSegments.length > 0 ? trackSegments : readRoutes().filter(hasPoints),
+      trackSegments.length > 0
+        ? trackSegments
+        : await parseSegments(routeSources, 'rtept', prefix),
   };
 }

@@ -6,9 +6,9 @@ import {getChildValue} from './parseXml';
 /** Devices write values such as -32768 and 1e25 for a missing elevation. */
 const MAX_ABSOLUTE_ELEVATION_M = 9_000;
 
-/** A `trkpt` as nearly every recorder writes it. The bound on `extensions` keeps a failed match cheap. */
+/** A `trkpt` as nearly every recorder writes it. `extensions` cannot reach into the next point, and its bound keeps a failed match cheap. */
 const PLAIN_TRACK_POINT_PATTERN =
-  /<trkpt lat="([-.\d]+)" lon="([-.\d]+)">\s*(?:<ele>([-.\d]*)<\/ele>\s*)?(?:<time>([-+:.\w]*)<\/time>\s*)?(?:<extensions>[^]{0,1000}?<\/extensions>\s*)?<\/trkpt>/g;
+  /<trkpt lat="([-.\d]+)" lon="([-.\d]+)"(?:\s*\/>|>\s*(?:<ele>([-.\d]*)<\/ele>\s*)?(?:<time>([-+:.\w]*)<\/time>\s*)?(?:<extensions>(?:[^<]*<(?!\/trkpt>)){1,100}?\/extensions>\s*)?<\/trkpt>)/g;
 /** XML forbids this character, so a document's own text does not contain it. */
 const FIELD_SEPARATOR = '\u0001';
 const PACKED_POINT_TEMPLATE = ['', '$1', '$2', '$3', '$4', ''].join(
@@ -24,6 +24,7 @@ export interface GpxPoint extends Position {
 
 /**
  * Replaces each plain `trkpt` element with a run of text that `parsePoints` reads back.
+ * `xml` may be a chunk of a document: an element that it cuts is left to the XML parser.
  * Building three or more XML nodes for every point would otherwise dominate time and memory.
  */
 export function packTrackPoints(xml: string): string {
@@ -59,40 +60,40 @@ function createPoint(
   };
 }
 
-/** The packed points and the `tagName` elements among the children of `parent`, in document order. */
+/** The points of one child node: those packed in a text node, or the one of a `tagName` element. */
 export function parsePoints(
-  parent: TNode,
+  node: TNode | string,
   tagName: string,
   prefix: string,
 ): GpxPoint[] {
-  const points: GpxPoint[] = [];
-  for (const child of parent.children) {
-    if (typeof child === 'string') {
-      const fields = child.split(FIELD_SEPARATOR);
-      if (fields.length % FIELDS_PER_POINT !== 1) {
-        throw new GpxError('unreadable', 'The document contains U+0001');
-      }
-      for (let index = 1; index < fields.length; index += FIELDS_PER_POINT) {
-        points.push(
-          createPoint(
-            fields[index],
-            fields[index + 1],
-            fields[index + 2],
-            fields[index + 3],
-          ),
-        );
-      }
-    } else if (child.tagName === prefix + tagName) {
-      const {lat, lon} = child.attributes;
+  if (typeof node === 'string') {
+    const fields = node.split(FIELD_SEPARATOR);
+    if (fields.length % FIELDS_PER_POINT !== 1) {
+      throw new GpxError('unreadable', 'The document contains U+0001');
+    }
+    const points: GpxPoint[] = [];
+    for (let index = 1; index < fields.length; index += FIELDS_PER_POINT) {
       points.push(
         createPoint(
-          lat,
-          lon,
-          getChildValue(child, `${prefix}ele`),
-          getChildValue(child, `${prefix}time`),
+          fields[index],
+          fields[index + 1],
+          fields[index + 2],
+          fields[index + 3],
         ),
       );
     }
+    return points;
   }
-  return points;
+  if (node.tagName !== prefix + tagName) {
+    return [];
+  }
+  const {lat, lon} = node.attributes;
+  return [
+    createPoint(
+      lat,
+      lon,
+      getChildValue(node, `${prefix}ele`),
+      getChildValue(node, `${prefix}time`),
+    ),
+  ];
 }

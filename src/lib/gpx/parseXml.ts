@@ -1,16 +1,27 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {getEncoding} from 'encoding-sniffer/sniffer';
+import range from 'lodash/range';
 import {parse, type TNode} from 'txml/txml';
+import {mapInChunks} from '../async/mapInChunks';
 
 // txml accepts truncated input, and rewinds without end at an unclosed <script> or <style>.
 // The comment stops that search, and the element ends up at the top level only if all others closed.
 const SENTINEL_TAG_NAME = 'endOfDocument';
 const SENTINEL = `<!--</script></style>--><${SENTINEL_TAG_NAME}/>`;
 
-export function decodeXml(bytes: Uint8Array): string {
-  return new TextDecoder(getEncoding(bytes, {defaultEncoding: 'utf-8'})).decode(
-    bytes,
+const DECODE_CHUNK_BYTES = 32_768;
+
+/** The text of an XML document, in chunks that may end anywhere in its markup. */
+export function decodeXml(bytes: Uint8Array): Promise<string[]> {
+  const decoder = new TextDecoder(
+    getEncoding(bytes, {defaultEncoding: 'utf-8'}),
   );
+  return mapInChunks(range(0, bytes.length, DECODE_CHUNK_BYTES), start => {
+    const end = start + DECODE_CHUNK_BYTES;
+    return decoder.decode(bytes.subarray(start, end), {
+      stream: end < bytes.length,
+    });
+  });
 }
 
 /**

@@ -31,25 +31,29 @@ describe('choice of elements', () => {
     [300, 0],
   ])}</rte>`;
 
-  test('prefers tracks to routes', () => {
-    expect(getDistancesM(parseBody(route + formatTrack()))).toEqual([1000]);
-  });
-
-  test('uses routes when the tracks are empty', () => {
-    expect(getDistancesM(parseBody(`${route}<trk><trkseg/></trk>`))).toEqual([
-      300,
+  test('prefers tracks to routes', async () => {
+    expect(getDistancesM(await parseBody(route + formatTrack()))).toEqual([
+      1000,
     ]);
   });
 
-  test('reads elements with a namespace prefix', () => {
+  test('uses routes when the tracks are empty', async () => {
+    expect(
+      getDistancesM(await parseBody(`${route}<trk><trkseg/></trk>`)),
+    ).toEqual([300]);
+  });
+
+  test('reads elements with a namespace prefix', async () => {
     expect(
       getDistancesM(
-        parseText(`<gpx>${formatTrack()}</gpx>`.replace(/<(\/?)/g, '<$1ns2:')),
+        await parseText(
+          `<gpx>${formatTrack()}</gpx>`.replace(/<(\/?)/g, '<$1ns2:'),
+        ),
       ),
     ).toEqual([1000]);
   });
 
-  test('keeps the order of plain points and points in other layouts', () => {
+  test('keeps the order of plain points and points in other layouts', async () => {
     const points = [
       '<trkpt lat="1" lon="1"><ele>10</ele><extensions><hr>90</hr></extensions></trkpt>',
       '<trkpt lon="1" lat="2"><sat>4</sat><ele>20</ele></trkpt>',
@@ -57,7 +61,8 @@ describe('choice of elements', () => {
       '<trkpt lat="3" lon="1"><time>1970-01-01T00:00:01Z</time></trkpt>',
     ];
     expect(
-      parseBody(`<trk><trkseg>${points.join('\n')}</trkseg></trk>`)[0].points,
+      (await parseBody(`<trk><trkseg>${points.join('\n')}</trkseg></trk>`))[0]
+        .points,
     ).toEqual([
       {lat: 1, lon: 1, elevationM: 10, timeMs: null},
       {lat: 2, lon: 1, elevationM: 20, timeMs: null},
@@ -65,15 +70,27 @@ describe('choice of elements', () => {
     ]);
   });
 
-  test('ignores a track inside a comment', () => {
+  test('keeps a point that follows one with an element after its extensions', async () => {
+    const points = [
+      '<trkpt lat="1" lon="1"><extensions><hr>90</hr></extensions><sym>Flag</sym></trkpt>',
+      '<trkpt lat="2" lon="1"><extensions><hr>91</hr></extensions></trkpt>',
+      '<trkpt lat="3" lon="1"/>',
+    ];
+    const [part] = await parseBody(
+      `<trk><trkseg>${points.join('')}</trkseg></trk>`,
+    );
+    expect(part.points.map(({lat}) => lat)).toEqual([1, 2, 3]);
+  });
+
+  test('ignores a track inside a comment', async () => {
     expect(
-      getDistancesM(parseBody(`<!-- ${formatTrack()} -->${route}`)),
+      getDistancesM(await parseBody(`<!-- ${formatTrack()} -->${route}`)),
     ).toEqual([300]);
   });
 
-  test('reads a file whose link element has children', () => {
+  test('reads a file whose link element has children', async () => {
     expect(
-      parseBody(
+      await parseBody(
         `<metadata><link href="x"><text>x</text></link></metadata>${formatTrack()}`,
       ),
     ).toHaveLength(1);
@@ -83,30 +100,32 @@ describe('choice of elements', () => {
     ['cycling', 'ride'],
     ['Hiking', 'walk'],
     ['9', 'run'],
-  ])('the type %s is a %s', (type, expectedSport) => {
+  ])('the type %s is a %s', async (type, expectedSport) => {
     expect(
-      parseBody(
-        `<trk><type>${type}</type>${formatSegment([0, 0], [9, 0])}</trk>`,
+      (
+        await parseBody(
+          `<trk><type>${type}</type>${formatSegment([0, 0], [9, 0])}</trk>`,
+        )
       )[0].sport,
     ).toBe(expectedSport);
   });
 });
 
 describe('gaps', () => {
-  test('joins segments across 199 m', () => {
+  test('joins segments across 199 m', async () => {
     expect(
       getDistancesM(
-        parseBody(
+        await parseBody(
           `<trk>${formatSegment([0, 0], [100, 0])}${formatSegment([299, 0], [800, 0])}</trk>`,
         ),
       ),
     ).toEqual([800]);
   });
 
-  test('splits at 201 m, longest part first', () => {
+  test('splits at 201 m, longest part first', async () => {
     expect(
       getDistancesM(
-        parseBody(
+        await parseBody(
           `<trk>${formatSegment([0, 0], [100, 0])}${formatSegment([301, 0], [800, 0])}</trk>`,
         ),
       ),
@@ -124,8 +143,8 @@ describe('names', () => {
     ['UTF-16 with a byte-order mark', `\ufeff${declare('UTF-8')}`, 'utf16le'],
     ['UTF-16 without one', declare('UTF-16'), 'utf16le'],
     ['ISO-8859-1', declare('ISO-8859-1'), 'latin1'],
-  ])('decodes %s', (_, text, encoding) => {
-    expect(parseText(text, encoding)[0].name).toBe('Königstuhl');
+  ])('decodes %s', async (_, text, encoding) => {
+    expect((await parseText(text, encoding))[0].name).toBe('Königstuhl');
   });
 
   test.each([
@@ -134,15 +153,15 @@ describe('names', () => {
     ['Two\r\n  lines', 'Two lines'],
     ['', 'File name'],
     ['x' + '🏃'.repeat(100), 'x' + '🏃'.repeat(59)],
-  ])('reads %j', (source, expectedName) => {
-    expect(parseBody(formatTrack(source))[0].name).toBe(expectedName);
+  ])('reads %j', async (source, expectedName) => {
+    expect((await parseBody(formatTrack(source)))[0].name).toBe(expectedName);
   });
 
-  test('never expands a declared entity', () => {
+  test('never expands a declared entity', async () => {
     const doctype =
       '<!DOCTYPE gpx [<!ENTITY a "expanded"><!ENTITY b "&a;&a;">]>';
     expect(
-      parseText(`${doctype}<gpx>${formatTrack('&b;')}</gpx>`)[0].name,
+      (await parseText(`${doctype}<gpx>${formatTrack('&b;')}</gpx>`))[0].name,
     ).toBe('&b;');
   });
 });
@@ -160,12 +179,12 @@ describe('limits', () => {
     expect(readBytes).not.toHaveBeenCalled();
   });
 
-  test('downsamples a long track and keeps its length', () => {
+  test('downsamples a long track and keeps its length', async () => {
     const offsets = Array.from({length: 60_001}, (_, index) => [
       2000 * Math.cos((index * Math.PI) / 30_000),
       2000 * Math.sin((index * Math.PI) / 30_000),
     ]);
-    const [part] = parseBody(
+    const [part] = await parseBody(
       `<trk><trkseg>${formatPoints('trkpt', offsets)}</trkseg></trk>`,
     );
     expect(part.points.length).toBeLessThanOrEqual(MAX_GPX_POINT_COUNT);
@@ -173,14 +192,39 @@ describe('limits', () => {
   });
 });
 
+describe('a file of many chunks', () => {
+  const offsets = Array.from({length: 5_000}, (_, index) => [index, 0]);
+  const text = `<gpx><trk><trkseg>${formatPoints('trkpt', offsets)}</trkseg></trk></gpx>`;
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each(['utf8', 'utf16le'])(
+    'keeps every point in order in %s',
+    async encoding => {
+      const [part] = await parseText(`\ufeff${text}`, encoding);
+      expect(part.points).toMatchObject(createPositions(...offsets));
+    },
+  );
+
+  test('lets a timer run while it is read', async () => {
+    let nowMs = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 10));
+    const onTimer = jest.fn();
+    setTimeout(onTimer, 0);
+
+    await parseText(text);
+
+    expect(onTimer).toHaveBeenCalled();
+  });
+});
+
 describe('damaged input', () => {
   const validText = `<?xml version="1.0"?><!-- note --><gpx><trk><name><![CDATA[Loop]]></name><trkseg><trkpt lat="49.4" lon="8.7"><ele>110</ele></trkpt><trkpt lat='49.41' lon='8.7'><ele>120</ele><time>2027-01-12T10:00:00Z</time></trkpt></trkseg></trk></gpx>`;
   const parameters = {seed: 6, numRuns: 2000};
 
-  function expectRouteOrGpxError(bytes) {
+  async function expectRouteOrGpxError(bytes) {
     let parts;
     try {
-      parts = parseGpxParts(bytes, 'a.gpx');
+      parts = await parseGpxParts(bytes, 'a.gpx');
     } catch (error) {
       expect(error).toBeInstanceOf(GpxError);
       return;
@@ -217,26 +261,28 @@ describe('damaged input', () => {
       validText.replace('</gpx>', '<script></gpx>'),
     ],
     ['deep nesting', `<gpx>${'<a>'.repeat(100_000)}`],
-  ])('rejects %s', (_, text) => {
-    expect(() => parseText(text)).toThrow(unreadable);
+  ])('rejects %s', async (_, text) => {
+    await expect(parseText(text)).rejects.toThrow(unreadable);
   });
 
-  test('rejects every truncation', () => {
+  test('rejects every truncation', async () => {
     for (let length = 0; length < validText.length; length++) {
-      expect(() => parseText(validText.slice(0, length))).toThrow(unreadable);
+      await expect(parseText(validText.slice(0, length))).rejects.toThrow(
+        unreadable,
+      );
     }
   });
 
-  test('arbitrary bytes give a GpxError', () => {
-    fc.assert(
-      fc.property(fc.uint8Array({maxLength: 200}), bytes => {
-        expect(() => parseGpxParts(bytes, 'a.gpx')).toThrow(GpxError);
+  test('arbitrary bytes give a GpxError', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.uint8Array({maxLength: 200}), async bytes => {
+        await expect(parseGpxParts(bytes, 'a.gpx')).rejects.toThrow(GpxError);
       }),
       parameters,
     );
   });
 
-  test('random edits give a valid route or a GpxError', () => {
+  test('random edits give a valid route or a GpxError', async () => {
     const insertion = fc.oneof(
       fc.string({unit: 'binary', maxLength: 3}),
       fc.constantFrom(
@@ -257,8 +303,8 @@ describe('damaged input', () => {
       fc.tuple(fc.nat(validText.length), fc.nat(12), insertion),
       {minLength: 1, maxLength: 3},
     );
-    fc.assert(
-      fc.property(edits, editList => {
+    await fc.assert(
+      fc.asyncProperty(edits, async editList => {
         const text = editList.reduce(
           (source, [index, removedCount, inserted]) =>
             source.slice(0, index) +
@@ -266,7 +312,7 @@ describe('damaged input', () => {
             source.slice(index + removedCount),
           validText,
         );
-        expectRouteOrGpxError(Buffer.from(text));
+        await expectRouteOrGpxError(Buffer.from(text));
       }),
       parameters,
     );

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import flatten from 'lodash/flatten';
 import last from 'lodash/last';
 import orderBy from 'lodash/orderBy';
 import {getDistanceM, getPathLengthM} from '../../../common/geometry/distance';
@@ -6,6 +7,7 @@ import {simplifyPositions} from '../../../common/geometry/simplify';
 import type {RouteSport} from '../../../common/schemas/routing';
 import {MAX_ROUTE_NAME_LENGTH} from '../../models/route';
 import type {PickedFile} from '../../services/files';
+import {mapInChunks} from '../async/mapInChunks';
 import {GpxError} from './gpxError';
 import {parseGpx, type GpxSegment} from './parseGpx';
 import type {GpxPoint} from './parsePoints';
@@ -45,15 +47,17 @@ function groupAdjacentSegments(segments: GpxSegment[]): GpxSegment[][] {
   return groups;
 }
 
-function downsamplePoints(points: GpxPoint[]): GpxPoint[] {
+async function downsamplePoints(points: GpxPoint[]): Promise<GpxPoint[]> {
   let keptPoints = points;
   for (
     let toleranceM = INITIAL_SIMPLIFY_TOLERANCE_M;
     keptPoints.length > MAX_GPX_POINT_COUNT;
     toleranceM *= 2
   ) {
-    keptPoints = chunk(keptPoints, SIMPLIFY_BATCH_SIZE).flatMap(batch =>
-      simplifyPositions(batch, toleranceM),
+    keptPoints = flatten(
+      await mapInChunks(chunk(keptPoints, SIMPLIFY_BATCH_SIZE), batch =>
+        simplifyPositions(batch, toleranceM),
+      ),
     );
   }
   return keptPoints;
@@ -74,26 +78,31 @@ function normalizeName(name: string | null): string {
     .replace(TRAILING_HIGH_SURROGATE, '');
 }
 
-/** The followable parts of a GPX document, longest first. Throws a `GpxError` if it has none. */
-export function parseGpxParts(bytes: Uint8Array, fileName: string): GpxPart[] {
-  const document = parseGpx(bytes);
+/** The followable parts of a GPX document, longest first. Rejects with a `GpxError` if it has none. */
+export async function parseGpxParts(
+  bytes: Uint8Array,
+  fileName: string,
+): Promise<GpxPart[]> {
+  const document = await parseGpx(bytes);
   const fallbackName =
     normalizeName(document.name) ||
     normalizeName(fileName.replace(/\.gpx$/i, '')) ||
     'GPX';
-  const parts = groupAdjacentSegments(document.segments)
-    .map(segments => {
-      const points = downsamplePoints(
-        segments.flatMap(segment => segment.points),
-      );
-      return {
+  const parts: GpxPart[] = [];
+  for (const segments of groupAdjacentSegments(document.segments)) {
+    const points = await downsamplePoints(
+      flatten(segments.map(segment => segment.points)),
+    );
+    const distanceM = getPathLengthM(points);
+    if (distanceM > 0) {
+      parts.push({
         name: normalizeName(segments[0].name) || fallbackName,
         sport: getSport(segments[0].type),
         points,
-        distanceM: getPathLengthM(points),
-      };
-    })
-    .filter(part => part.distanceM > 0);
+        distanceM,
+      });
+    }
+  }
   if (parts.length === 0) {
     throw new GpxError('unreadable', 'No trk or rte has a positive length');
   }

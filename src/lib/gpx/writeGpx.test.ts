@@ -19,13 +19,14 @@ const getElementText = (text, tagName) =>
     .parseFromString(text, 'text/xml')
     .getElementsByTagName(tagName)[0].textContent;
 
-test('points survive a round trip, with and without optional fields', () => {
+test('points survive a round trip, with and without optional fields', async () => {
   const points = [
     point,
     {lat: 0.0000001, lon: 0, elevationM: null, timeMs: null},
   ];
   expect(
-    parseGpx(Buffer.from(writeText({name: 'Run', points}))).segments[0].points,
+    (await parseGpx(Buffer.from(writeText({name: 'Run', points})))).segments[0]
+      .points,
   ).toEqual(points);
 });
 

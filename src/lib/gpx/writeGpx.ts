@@ -10,7 +10,7 @@ export const GPX_HEADER =
   ' xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">\n';
 export const GPX_FOOTER = '</gpx>\n';
 
-const POINTS_PER_CHUNK = 2_000;
+const POINTS_PER_CHUNK = 500;
 /** Everything outside the Char production of XML 1.0; no escape exists for these. */
 const INVALID_XML_CHARACTERS =
   /[^\t\n\r\x20-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;

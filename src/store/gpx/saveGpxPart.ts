@@ -1,4 +1,5 @@
 import {nanoid} from '@reduxjs/toolkit';
+import {yieldToEventLoop} from '../../lib/async/yieldToEventLoop';
 import {createRoutePath} from '../../lib/gpx/createRoutePath';
 import type {GpxPart} from '../../lib/gpx/readGpxParts';
 import {routesApi} from '../routes/routesApi';
@@ -12,10 +13,14 @@ export function saveGpxPart({
 }: GpxPart): AppThunk<Promise<string>> {
   return async (dispatch, _, {services}) => {
     const id = nanoid();
+    // Building and storing a long route each take several frames.
+    await yieldToEventLoop();
+    const path = createRoutePath(points);
+    await yieldToEventLoop();
     await dispatch(
       routesApi.endpoints.saveRoute.initiate(
         {
-          ...createRoutePath(points),
+          ...path,
           id,
           name,
           routeType: 'gpx',
