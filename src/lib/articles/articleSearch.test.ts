@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {ARTICLES} from '../../i18n/locales/en/articles/allArticles';
+import {createArticles} from '../../i18n/locales/en/articles/allArticles';
+import {createFormatter} from '../format/createFormatter';
 import {
   createArticleSearch,
   toPlainText,
@@ -10,7 +11,11 @@ import type {TextSegment} from './highlight';
 let searchArticles: ArticleSearch;
 
 beforeAll(async () => {
-  searchArticles = await createArticleSearch(ARTICLES);
+  searchArticles = await createArticleSearch(
+    createArticles(
+      createFormatter({unitSystem: 'metric', uses24HourClock: true}),
+    ),
+  );
 });
 
 function listMatchedTexts(segments: TextSegment[]) {

@@ -13,6 +13,8 @@ import {
   type DayPeriod,
 } from '../bloodPressure/statistics';
 import {FREE_HISTORY_DAY_COUNT} from '../entitlement/featureAccess';
+import type {Formatter} from '../format/createFormatter';
+import {toText} from '../format/quantity';
 import {COVERAGE_CELL_SIZE_M} from '../loops/coverageGrid';
 import {
   FAMILIAR_OVERLAP_RATIO,
@@ -26,24 +28,20 @@ import {NEARBY_POI_RADIUS_M, POI_VISIT_RADIUS_M} from '../pois/poiVisits';
 import * as scoring from '../scoring/constants';
 import * as sleep from '../sleep/constants';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time/durations';
-import {MINIMUM_STOP_DURATION_S, STOP_RADIUS_M} from '../workouts/movingTime';
+import {
+  LONG_RIDE_SPLIT_UNIT_COUNT,
+  LONG_RIDE_UNIT_COUNT,
+} from '../workouts/analyzeWorkout';
+import {MIN_STOP_DURATION_S, STOP_RADIUS_M} from '../workouts/movingTime';
+import {MIN_BEST_ELEVATION_GAIN_M} from '../workouts/personalBests';
 import {TRACK_DISTANCE_TOLERANCE_RATIO} from '../workouts/workoutTimeline';
 
 function toPercent(ratio: number): number {
   return Math.round(ratio * 100);
 }
 
-function formatHour(hour: number, minutes: string = '00'): string {
-  return `${String(hour).padStart(2, '0')}:${minutes}`;
-}
-
-function formatDayPeriod(period: DayPeriod): string {
-  const {startHour, endHour} = DAY_PERIOD_HOURS[period];
-  return `${formatHour(startHour)}–${formatHour(endHour - 1, '59')}`;
-}
-
-/** The value of each `{{placeholder}}` in an article. Every one derives from the constant that the code uses. */
-export const ARTICLE_VALUES = {
+/** The values that read the same in every unit system and clock. */
+const FIXED_VALUES = {
   baselineDayCount: scoring.BASELINE_WINDOW_DAY_COUNT,
   minimumBaselineDayCount: scoring.MIN_BASELINE_DAY_COUNT,
   minimumWorkoutCount: scoring.MIN_BASELINE_WORKOUT_COUNT,
@@ -87,9 +85,6 @@ export const ARTICLE_VALUES = {
   sleepBalanceDayCount: scoring.SLEEP_BALANCE_DAY_COUNT,
   sleepGapHours: sleep.MAX_SLEEP_GAP_MS / HOUR_MS,
   nightSleepGapHours: sleep.MAX_OVERNIGHT_SLEEP_GAP_MS / HOUR_MS,
-  overnightStartTime: formatHour(sleep.OVERNIGHT_HOURS.start),
-  overnightEndTime: formatHour(sleep.OVERNIGHT_HOURS.end),
-  sleepDateCutoffTime: formatHour(sleep.SLEEP_DATE_CUTOFF_HOUR),
   minimumNightHours: sleep.MIN_NIGHT_ASLEEP_MIN / 60,
   sourceCoveragePercent: toPercent(sleep.MIN_SOURCE_SLEEP_RATIO),
 
@@ -103,8 +98,6 @@ export const ARTICLE_VALUES = {
 
   shortPressureDayCount: SHORT_AVERAGE_DAY_COUNT,
   longPressureDayCount: LONG_AVERAGE_DAY_COUNT,
-  morningTimeRange: formatDayPeriod('morning'),
-  eveningTimeRange: formatDayPeriod('evening'),
 
   zoneWeights: scoring.ZONE_WEIGHTS.join(', '),
   zoneEdgePercents: scoring.ZONE_EDGE_RATIOS.map(
@@ -113,10 +106,7 @@ export const ARTICLE_VALUES = {
   peakHeartRateDurationS: scoring.PEAK_HEART_RATE_DURATION_MS / SECOND_MS,
   maximumHeartRateDayCount: scoring.MAXIMUM_HEART_RATE_WINDOW_DAY_COUNT,
   trackDistanceTolerancePercent: toPercent(TRACK_DISTANCE_TOLERANCE_RATIO),
-  stopRadiusM: STOP_RADIUS_M,
-  minimumStopDurationS: MINIMUM_STOP_DURATION_S,
-  elevationSmoothingWindowM: ELEVATION_SMOOTHING_WINDOW_M,
-  elevationGainThresholdM: ELEVATION_GAIN_THRESHOLD_M,
+  minimumStopDurationS: MIN_STOP_DURATION_S,
 
   loopTolerancePercent: toPercent(LOOP_DISTANCE_TOLERANCE),
   minimumSurfacePercent: toPercent(MIN_SURFACE_RATIO),
@@ -124,11 +114,49 @@ export const ARTICLE_VALUES = {
   walkFlatMetersPerGainMeter: FLAT_METERS_PER_GAIN_METER.walk,
   rideFlatMetersPerGainMeter: FLAT_METERS_PER_GAIN_METER.ride,
   effortBudgetTolerancePercent: toPercent(EFFORT_BUDGET_TOLERANCE),
-  coverageCellSizeM: COVERAGE_CELL_SIZE_M,
   familiarOverlapPercent: toPercent(FAMILIAR_OVERLAP_RATIO),
   newOverlapPercent: toPercent(NEW_OVERLAP_RATIO),
   sunsetLeadMin: SUNSET_LEAD_MIN,
   minimumLandmarkCount: MIN_LANDMARK_COUNT,
-  poiVisitRadiusM: POI_VISIT_RADIUS_M,
-  nearbyPoiRadiusKm: NEARBY_POI_RADIUS_M / 1000,
 };
+
+/** The value of each `{{placeholder}}` in an article. Every one derives from the constant that the code uses. */
+export function createArticleValues(
+  formatter: Formatter,
+): Record<string, string | number> {
+  const formatHour = (hour: number): string =>
+    formatter.formatHour(hour * HOUR_MS, 0);
+  const formatLength = (lengthM: number): string =>
+    toText(formatter.formatElevation(lengthM));
+  const formatDistance = (distanceM: number): string =>
+    toText(formatter.formatDistance(distanceM, 0));
+
+  function formatDayPeriod(period: DayPeriod): string {
+    const {startHour, endHour} = DAY_PERIOD_HOURS[period];
+    return [startHour * HOUR_MS, endHour * HOUR_MS - MINUTE_MS]
+      .map(timeMs => formatter.formatTime(timeMs, 0))
+      .join('–');
+  }
+
+  return {
+    ...FIXED_VALUES,
+    overnightStartTime: formatHour(sleep.OVERNIGHT_HOURS.start),
+    overnightEndTime: formatHour(sleep.OVERNIGHT_HOURS.end),
+    sleepDateCutoffTime: formatHour(sleep.SLEEP_DATE_CUTOFF_HOUR),
+    morningTimeRange: formatDayPeriod('morning'),
+    eveningTimeRange: formatDayPeriod('evening'),
+    stopRadius: formatLength(STOP_RADIUS_M),
+    elevationSmoothingWindow: formatLength(ELEVATION_SMOOTHING_WINDOW_M),
+    elevationGainThreshold: formatLength(ELEVATION_GAIN_THRESHOLD_M),
+    minimumBestElevationGain: formatLength(MIN_BEST_ELEVATION_GAIN_M),
+    longRideDistance: formatDistance(
+      LONG_RIDE_UNIT_COUNT * formatter.units.long.lengthM,
+    ),
+    longRideSplitDistance: formatDistance(
+      LONG_RIDE_SPLIT_UNIT_COUNT * formatter.units.long.lengthM,
+    ),
+    coverageCellSize: formatLength(COVERAGE_CELL_SIZE_M),
+    poiVisitRadius: formatLength(POI_VISIT_RADIUS_M),
+    nearbyPoiRadius: formatDistance(NEARBY_POI_RADIUS_M),
+  };
+}

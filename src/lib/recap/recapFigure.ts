@@ -17,7 +17,7 @@ export function normalizeValues(
   return values.map(value => (value === null ? null : (value - lowest) / span));
 }
 
-export const MINIMUM_HEART_RATE_SPAN_BPM = 30;
+export const MIN_HEART_RATE_SPAN_BPM = 30;
 
 interface FigureOptions {
   zones: HeartRateZones | null;
@@ -40,7 +40,7 @@ export function createRecapFigure(
       samples[Math.floor(((index + 0.5) / DIAL_SPOKE_COUNT) * samples.length)]
         .bpm,
   );
-  const ratios = normalizeValues(valuesBpm, MINIMUM_HEART_RATE_SPAN_BPM);
+  const ratios = normalizeValues(valuesBpm, MIN_HEART_RATE_SPAN_BPM);
   const spokes = valuesBpm.map((bpm, index) => ({
     ratio: ratios[index],
     zoneIndex: bpm !== null && zones ? getZoneIndex(bpm, zones) : null,

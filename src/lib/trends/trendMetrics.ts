@@ -27,6 +27,12 @@ export const TREND_METRIC_KEYS = [
 ] as const satisfies readonly MetricKey[];
 export type TrendMetricKey = (typeof TREND_METRIC_KEYS)[number];
 
+export function isTrendMetricKey(
+  metricKey: MetricKey | undefined,
+): metricKey is TrendMetricKey {
+  return TREND_METRIC_KEYS.some(trendKey => trendKey === metricKey);
+}
+
 export interface TrendMetric {
   getValue(day: DailyMetrics): number | null;
   /** The baseline that scoring used. Without this function, one is computed from the preceding values. */

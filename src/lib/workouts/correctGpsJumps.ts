@@ -8,7 +8,7 @@ const STEP_TOLERANCE_M = 6;
 const JUMP_SPEED_FACTOR = 2;
 const NEIGHBOR_STEP_COUNT = 7;
 /** Fixes between two jumps this close in time are an excursion, and are discarded. */
-const MAXIMUM_EXCURSION_S = 30;
+const MAX_EXCURSION_S = 30;
 /** A receiver's first fixes can be far off; a jump within this many discards those before it. */
 const COLD_START_FIX_COUNT = 5;
 
@@ -92,7 +92,7 @@ export function correctGpsJumps(
     if (
       previousJumpIndex !== null &&
       movingTimesS[index - 1] - movingTimesS[previousJumpIndex] <=
-        MAXIMUM_EXCURSION_S
+        MAX_EXCURSION_S
     ) {
       outlierFlags.fill(1, previousJumpIndex, index);
       distancesM[index] = Math.min(

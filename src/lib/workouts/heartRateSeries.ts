@@ -5,7 +5,7 @@ import {getMovingTimesS} from './movingTime';
 import {interpolateSeries} from './sortedSeries';
 
 /** Between samples further apart than this, heart rate is unknown. */
-const MAXIMUM_SAMPLE_GAP_S = 120;
+const MAX_SAMPLE_GAP_S = 120;
 
 export interface HeartRateSeries {
   movingTimesS: number[];
@@ -50,8 +50,7 @@ export function getAverageBpm(
   }
   const isBetweenSamples = startIndex > 0 && startIndex < movingTimesS.length;
   return isBetweenSamples &&
-    movingTimesS[startIndex] - movingTimesS[startIndex - 1] <=
-      MAXIMUM_SAMPLE_GAP_S
+    movingTimesS[startIndex] - movingTimesS[startIndex - 1] <= MAX_SAMPLE_GAP_S
     ? interpolateSeries(movingTimesS, valuesBpm, (startS + endS) / 2)
     : null;
 }

@@ -2,11 +2,11 @@ import {getDistanceM} from '../../../common/geometry/distance';
 import type {TimeInterval, TrackPoint} from '../../models/healthRecords';
 import {SECOND_MS} from '../time/durations';
 
-/** Staying within `STOP_RADIUS_M` for `MINIMUM_STOP_DURATION_S` counts as a pause. */
+/** Staying within `STOP_RADIUS_M` for `MIN_STOP_DURATION_S` counts as a pause. */
 export const STOP_RADIUS_M = 5;
-export const MINIMUM_STOP_DURATION_S = 20;
+export const MIN_STOP_DURATION_S = 20;
 /** Faster steps at either end of a stop are the arrival and the departure. */
-const MAXIMUM_DRIFT_SPEED_MPS = 1;
+const MAX_DRIFT_SPEED_MPS = 1;
 
 function getSpeedMps(from: TrackPoint, to: TrackPoint): number {
   return (getDistanceM(from, to) * SECOND_MS) / (to.timeMs - from.timeMs);
@@ -17,13 +17,13 @@ function trimStop(points: readonly TrackPoint[]): TimeInterval {
   let end = points.length - 1;
   while (
     start < end &&
-    getSpeedMps(points[start], points[start + 1]) > MAXIMUM_DRIFT_SPEED_MPS
+    getSpeedMps(points[start], points[start + 1]) > MAX_DRIFT_SPEED_MPS
   ) {
     start++;
   }
   while (
     end > start &&
-    getSpeedMps(points[end - 1], points[end]) > MAXIMUM_DRIFT_SPEED_MPS
+    getSpeedMps(points[end - 1], points[end]) > MAX_DRIFT_SPEED_MPS
   ) {
     end--;
   }
@@ -44,12 +44,12 @@ export function findStops(points: readonly TrackPoint[]): TimeInterval[] {
     }
     if (
       points[index].timeMs - anchor.timeMs >=
-      MINIMUM_STOP_DURATION_S * SECOND_MS
+      MIN_STOP_DURATION_S * SECOND_MS
     ) {
       // Many devices record nothing while stopped, so the first fix outside the radius may end the stop.
       const isSlowExit =
         getSpeedMps(anchor, points[index]) <
-        STOP_RADIUS_M / MINIMUM_STOP_DURATION_S;
+        STOP_RADIUS_M / MIN_STOP_DURATION_S;
       stops.push(
         trimStop(points.slice(anchorIndex, isSlowExit ? index + 1 : index)),
       );
@@ -57,7 +57,7 @@ export function findStops(points: readonly TrackPoint[]): TimeInterval[] {
     anchorIndex = index;
   }
   return stops.filter(
-    stop => stop.endMs - stop.startMs >= MINIMUM_STOP_DURATION_S * SECOND_MS,
+    stop => stop.endMs - stop.startMs >= MIN_STOP_DURATION_S * SECOND_MS,
   );
 }
 

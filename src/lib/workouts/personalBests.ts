@@ -10,7 +10,7 @@ import {STANDARD_DISTANCES_BY_SPORT} from './bestEfforts';
 import {SPEED_LIMITS_BY_SPORT} from './speedLimits';
 
 /** A smaller gain is not listed as a best. */
-export const MINIMUM_BEST_ELEVATION_GAIN_M = 20;
+export const MIN_BEST_ELEVATION_GAIN_M = 20;
 
 export type PersonalBestCandidate = Pick<
   WorkoutSummary,
@@ -44,9 +44,7 @@ const ELEVATION_GAIN_RANKING: Ranking = {
   category: 'elevationGain',
   isLowerBetter: false,
   getValue: ({elevationGainM}) =>
-    (elevationGainM ?? 0) >= MINIMUM_BEST_ELEVATION_GAIN_M
-      ? elevationGainM
-      : null,
+    (elevationGainM ?? 0) >= MIN_BEST_ELEVATION_GAIN_M ? elevationGainM : null,
 };
 
 function listRankings(sport: Sport): Ranking[] {

@@ -5,12 +5,12 @@ import {interpolateSeries} from './sortedSeries';
 import type {TrackSeries, WorkoutTimeline} from './workoutTimeline';
 
 /** A shorter remainder joins the split before it. */
-const MINIMUM_SPLIT_M = 100;
+const MIN_SPLIT_M = 100;
 /** A split that is short by no more than this counts as whole. */
 const SPLIT_TOLERANCE_M = 10;
 /** A shorter remainder after the last lap mark is the time taken to stop the watch. */
-const MINIMUM_FINAL_LAP_S = 10;
-const MINIMUM_BAR_RATIO = 0.12;
+const MIN_FINAL_LAP_S = 10;
+const MIN_BAR_RATIO = 0.12;
 
 /** A split, a lap or a pool length. */
 export interface Segment {
@@ -65,10 +65,7 @@ export function getSplits(
   splitM: number,
 ): Segment[] {
   const lengthM = track.distancesM[track.distancesM.length - 1];
-  const splitCount = Math.max(
-    1,
-    Math.ceil((lengthM - MINIMUM_SPLIT_M) / splitM),
-  );
+  const splitCount = Math.max(1, Math.ceil((lengthM - MIN_SPLIT_M) / splitM));
   const boundaries = Array.from({length: splitCount}, (_, index) => ({
     distanceM: index * splitM,
     timeS: interpolateSeries(
@@ -107,7 +104,7 @@ export function getLaps(
       heartRate,
     );
   }
-  if (movingDurationS - timesS[timesS.length - 1] >= MINIMUM_FINAL_LAP_S) {
+  if (movingDurationS - timesS[timesS.length - 1] >= MIN_FINAL_LAP_S) {
     timesS.push(movingDurationS);
   }
   const boundaries = timesS.map(timeS => ({
@@ -149,5 +146,5 @@ export function getBarRatios(segments: readonly Segment[]): number[] {
     hasSpeeds ? (segment.speedMps ?? 0) ** 2 : segment.durationS,
   );
   const highestValue = Math.max(Number.EPSILON, ...values);
-  return values.map(value => Math.max(MINIMUM_BAR_RATIO, value / highestValue));
+  return values.map(value => Math.max(MIN_BAR_RATIO, value / highestValue));
 }

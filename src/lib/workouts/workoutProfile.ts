@@ -5,7 +5,7 @@ import type {TrackSeries, WorkoutTimeline} from './workoutTimeline';
 /** Below the width in points of the narrowest chart, however long the workout is. */
 export const PROFILE_SAMPLE_COUNT = 201;
 /** Speed is averaged over at least this distance, to hide position noise. */
-const MINIMUM_SPEED_WINDOW_M = 120;
+const MIN_SPEED_WINDOW_M = 120;
 
 export interface ProfileSample {
   /** Metres or seconds of moving time, as the profile's `axis` says. */
@@ -39,7 +39,7 @@ function sampleByDistance(
   const getTimeS = (distanceM: number): number =>
     interpolateSeries(distancesM, movingTimesS, distanceM);
   return createSamples(lengthM, (x, stepM) => {
-    const radiusM = Math.max(MINIMUM_SPEED_WINDOW_M / 2, stepM * 1.5);
+    const radiusM = Math.max(MIN_SPEED_WINDOW_M / 2, stepM * 1.5);
     const startM = Math.max(0, x - radiusM);
     const endM = Math.min(lengthM, x + radiusM);
     const durationS = getTimeS(endM) - getTimeS(startM);

@@ -14,11 +14,11 @@ import {findStops, getMovingTimesS, normalizePauses} from './movingTime';
 import {SPEED_LIMITS_BY_SPORT} from './speedLimits';
 
 /** A shorter track is the drift of an indoor workout. */
-const MINIMUM_TRACK_LENGTH_M = 50;
+const MIN_TRACK_LENGTH_M = 50;
 /** A longer track is thinned towards this many points, which bounds the work for each workout. */
 const TARGET_POINT_COUNT = 4_000;
 /** Keeps every fifth point at 1 Hz; wider spacing would cut corners. */
-const MAXIMUM_THINNING_INTERVAL_MS = 4_500;
+const MAX_THINNING_INTERVAL_MS = 4_500;
 /** A track within this ratio of the device's distance is scaled to match it. */
 export const TRACK_DISTANCE_TOLERANCE_RATIO = 0.1;
 
@@ -64,7 +64,7 @@ function selectPoints({
     track.length > TARGET_POINT_COUNT
       ? Math.min(
           (endMs - startMs) / TARGET_POINT_COUNT,
-          MAXIMUM_THINNING_INTERVAL_MS,
+          MAX_THINNING_INTERVAL_MS,
         )
       : 0;
   let previousMs = -Infinity;
@@ -144,7 +144,7 @@ export function buildWorkoutTimeline(record: WorkoutRecord): WorkoutTimeline {
   const points = selectPoints(record);
   const rawDistancesM = getCumulativeDistancesM(points);
   const rawM = rawDistancesM[points.length - 1] ?? 0;
-  if (rawM < MINIMUM_TRACK_LENGTH_M) {
+  if (rawM < MIN_TRACK_LENGTH_M) {
     return createTimeline(record, [], recordedM);
   }
 
@@ -171,7 +171,7 @@ export function buildWorkoutTimeline(record: WorkoutRecord): WorkoutTimeline {
   const firstIndex = outlierFlags.indexOf(0);
   const offsetM = distancesM[firstIndex];
   const correctedM = distancesM[points.length - 1] - offsetM;
-  if (correctedM < MINIMUM_TRACK_LENGTH_M) {
+  if (correctedM < MIN_TRACK_LENGTH_M) {
     return createTimeline(record, [], recordedM);
   }
 

@@ -2,21 +2,21 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
+import {openExternalUrl} from '../../components/openExternalUrl';
 import {StackScreen} from '../../components/StackScreen';
 import {StateCard} from '../../components/states/StateCard';
-import {showToast} from '../../components/ToastHost';
 import {MAX_FONT_SCALE} from '../../constants/layout';
 import {useScreenInsets} from '../../hooks/useScreenInsets';
-import {ARTICLES} from '../../i18n/locales/en/articles/allArticles';
 import {parseArticleId} from '../../lib/articles/articleLinks';
 import {renderArticlePage} from '../../lib/articles/renderArticlePage';
-import {TREND_METRIC_KEYS} from '../../lib/trends/trendMetrics';
+import {isTrendMetricKey} from '../../lib/trends/trendMetrics';
 import type {Article} from '../../models/article';
 import type {RootScreenProps} from '../../navigation/routeParams';
 import {useServices} from '../../services/ServicesContext';
 import {useTheme} from '../../themes/ThemeProvider';
+import {useArticles} from './useArticles';
 
 function ArticlePage({
   article,
@@ -57,7 +57,7 @@ export function ArticleScreen({
   route: {params},
 }: RootScreenProps<'Article'>): ReactElement {
   const {t} = useTranslation('articles');
-  const article = ARTICLES.find(({id, metricKeys}) =>
+  const article = useArticles().find(({id, metricKeys}) =>
     'articleId' in params
       ? id === params.articleId
       : metricKeys.includes(params.metricKey),
@@ -77,15 +77,17 @@ export function ArticleScreen({
   function openLink(url: string): void {
     const articleId = parseArticleId(url);
     if (articleId === null) {
-      Linking.openURL(url).catch(() => showToast('error', t('linkFailed')));
+      openExternalUrl(url);
     } else {
       navigation.push('Article', {articleId});
     }
   }
 
-  const trendMetricKey = TREND_METRIC_KEYS.find(metricKey =>
-    article.metricKeys.includes(metricKey),
-  );
+  // An article can explain several trends; the number that opened it comes first.
+  const trendMetricKey = [
+    'metricKey' in params ? params.metricKey : undefined,
+    ...article.metricKeys,
+  ].find(isTrendMetricKey);
   return (
     <StackScreen
       title={t('title')}

@@ -1,20 +1,20 @@
-import once from 'lodash/once';
 import {useEffect, useState} from 'react';
-import {ARTICLES} from '../../i18n/locales/en/articles/allArticles';
 import {
   createArticleSearch,
   type ArticleSearch,
 } from '../../lib/articles/articleSearch';
+import {useArticles} from './useArticles';
 
-const loadArticleSearch = once(() => createArticleSearch(ARTICLES));
-
-/** Null while the index is being built. */
+/** Null while the first index is being built. */
 export function useArticleSearch(): ArticleSearch | null {
+  const articles = useArticles();
   const [searchArticles, setSearchArticles] = useState<ArticleSearch | null>(
     null,
   );
   useEffect(() => {
-    void loadArticleSearch().then(search => setSearchArticles(() => search));
-  }, []);
+    void createArticleSearch(articles).then(search =>
+      setSearchArticles(() => search),
+    );
+  }, [articles]);
   return searchArticles;
 }

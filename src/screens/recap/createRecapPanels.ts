@@ -7,7 +7,7 @@ import {
   type Quantity,
 } from '../../lib/format/quantity';
 import {
-  MINIMUM_HEART_RATE_SPAN_BPM,
+  MIN_HEART_RATE_SPAN_BPM,
   normalizeValues,
 } from '../../lib/recap/recapFigure';
 import type {RecapPanel} from '../../lib/recap/recapScript';
@@ -20,8 +20,8 @@ import type {AnalyzedWorkout} from '../workouts/useWorkout';
 import type {WorkoutFormatter} from '../workouts/workoutFormatter';
 
 /** A flatter workout has no climb scene. */
-const MINIMUM_ELEVATION_GAIN_M = 5;
-const MINIMUM_ELEVATION_SPAN_M = 30;
+const MIN_ELEVATION_GAIN_M = 5;
+const MIN_ELEVATION_SPAN_M = 30;
 
 export interface RecapContext {
   workout: AnalyzedWorkout;
@@ -74,7 +74,7 @@ function createElevationPanel({
 }: RecapContext): RecapPanel | null {
   if (
     summary.sport === 'swim' ||
-    (summary.elevationGainM ?? 0) < MINIMUM_ELEVATION_GAIN_M
+    (summary.elevationGainM ?? 0) < MIN_ELEVATION_GAIN_M
   ) {
     return null;
   }
@@ -89,7 +89,7 @@ function createElevationPanel({
     caption: t('film.highestPoint', {
       elevation: toText(formatter.formatElevation(highestM)),
     }),
-    ratios: normalizeValues(elevationsM, MINIMUM_ELEVATION_SPAN_M),
+    ratios: normalizeValues(elevationsM, MIN_ELEVATION_SPAN_M),
   };
 }
 
@@ -110,7 +110,7 @@ function createHeartRatePanel({
     }),
     ratios: normalizeValues(
       analysis.profile.samples.map(sample => sample.bpm),
-      MINIMUM_HEART_RATE_SPAN_BPM,
+      MIN_HEART_RATE_SPAN_BPM,
     ),
   };
 }

@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/IconBadge';
-import {InfoButton} from '../../components/MetricLink';
 import {QuantityText} from '../../components/MetricValue';
 import {StackScreen} from '../../components/StackScreen';
 import {ErrorState} from '../../components/states/ErrorState';
+import {HealthAccessState} from '../../components/states/HealthAccessState';
 import {PremiumChip} from '../../components/states/LockedCard';
 import {SkeletonCard} from '../../components/states/Skeleton';
 import {StateCard} from '../../components/states/StateCard';
@@ -23,6 +23,7 @@ import {listPersonalBestCategories} from '../../lib/workouts/personalBests';
 import {SPORTS, type Sport} from '../../models/healthRecords';
 import type {PersonalBest} from '../../models/workout';
 import {useListPersonalBestsQuery} from '../../store/health/healthApi';
+import {ArticleButton} from '../articles/components/ArticleButton';
 import {useWorkoutFormatter} from './workoutFormatter';
 
 function PersonalBestTile({best}: {best: PersonalBest}): ReactElement {
@@ -89,7 +90,6 @@ function SportBestsCard({
         <Text role="heading" variant="heading" className="flex-1">
           {t(`filters.${sport}`)}
         </Text>
-        <InfoButton metricKey="personalBest" title={t('bests.title')} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         {bests.map(best => (
@@ -109,7 +109,16 @@ export function PersonalBestsScreen(): ReactElement {
   const {t} = useTranslation('workouts');
   const {data: bests, error, refetch} = useListPersonalBestsQuery();
   return (
-    <StackScreen title={t('bests.title')} subtitle={t('bests.subtitle')}>
+    <StackScreen
+      title={t('bests.title')}
+      subtitle={t('bests.subtitle')}
+      trailing={
+        <ArticleButton
+          variant="inset"
+          title={t('bests.title')}
+          metricKeys={['personalBest']}
+        />
+      }>
       {!bests &&
         (error ? (
           <ErrorState error={error} onRetry={refetch} />
@@ -117,11 +126,15 @@ export function PersonalBestsScreen(): ReactElement {
           <SkeletonCard height={280} />
         ))}
       {bests?.length === 0 && (
-        <StateCard
-          icon={Trophy}
-          tone="warning"
-          title={t('bests.emptyTitle')}
-          body={t('bests.emptyBody')}
+        <HealthAccessState
+          fallback={
+            <StateCard
+              icon={Trophy}
+              tone="warning"
+              title={t('bests.emptyTitle')}
+              body={t('bests.emptyBody')}
+            />
+          }
         />
       )}
       {bests &&

@@ -17,6 +17,7 @@ import {useHealthAccess} from '../../hooks/useHealthAccess';
 import {useScreenInsets} from '../../hooks/useScreenInsets';
 import type {WorkoutsStackParams} from '../../navigation/stacks/WorkoutsStack';
 import {useListWorkoutSummariesQuery} from '../../store/health/healthApi';
+import {ArticleButton} from '../articles/components/ArticleButton';
 import {WorkoutList} from './components/WorkoutList';
 
 function EmptyState(): ReactElement {
@@ -28,7 +29,11 @@ function EmptyState(): ReactElement {
     onPress: () =>
       navigation.navigate('Tabs', {
         screen: 'MapTab',
-        params: {screen: 'Map', params: {loopRequest: {sport: 'run'}}},
+        params: {
+          screen: 'Map',
+          params: {loopRequest: {sport: 'run'}},
+          pop: true,
+        },
       }),
   };
   return (
@@ -84,11 +89,23 @@ export function WorkoutListScreen({
       subtitle={hasWorkouts ? t('count', {count: summaries.length}) : undefined}
       isScrollable={false}
       trailing={
-        <IconButton
-          icon={Trophy}
-          accessibilityLabel={t('bests.title')}
-          onPress={() => navigation.navigate('PersonalBests')}
-        />
+        <>
+          <ArticleButton
+            title={t('title')}
+            metricKeys={[
+              'effort',
+              'distance',
+              'pace',
+              'elevationGain',
+              'personalBest',
+            ]}
+          />
+          <IconButton
+            icon={Trophy}
+            accessibilityLabel={t('bests.title')}
+            onPress={() => navigation.navigate('PersonalBests')}
+          />
+        </>
       }>
       {hasWorkouts ? (
         <WorkoutList summaries={summaries} />

@@ -72,6 +72,18 @@ describe('list', () => {
     expect(await screen.findByText('No workouts yet')).toBeOnTheScreen();
   });
 
+  test('the info button leads to the article of a number in the rows', async () => {
+    await openList([createRun(1)]);
+    fireEvent.press(
+      await screen.findByRole('button', {name: 'About Workouts'}),
+    );
+    fireEvent.press(screen.getByText('Moving time and pace'));
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Article',
+      params: {articleId: 'pace'},
+    });
+  });
+
   test('the filter keeps one sport', async () => {
     await openList([createRun(1), createRun(2, {sport: 'ride'})]);
 
@@ -81,21 +93,22 @@ describe('list', () => {
     expect(await screen.findByText('Morning ride')).toBeOnTheScreen();
   });
 
-  test('a long list renders few rows and loads no track', async () => {
+  test('a list of 2,000 workouts renders few rows and loads no track', async () => {
     const track = createRun(0).track.filter((_, index) => index % 100 === 0);
-    const workouts = Array.from({length: 200}, (_, daysAgo) => {
+    const workouts = Array.from({length: 2_000}, (_, index) => {
       const points = track.map(point => ({
         ...point,
-        timeMs: point.timeMs - daysAgo * DAY_MS,
+        timeMs: point.timeMs - index * 2 * HOUR_MS,
       }));
       return createWorkoutRecord({
-        id: `run-${daysAgo}`,
+        id: `run-${index}`,
         startMs: points[0].timeMs,
+        endMs: points.at(-1).timeMs,
         track: points,
       });
     });
     const store = await openList(workouts);
-
+    await screen.findByText('2000 workouts');
     expect((await screen.findAllByTestId(/^workout-/)).length).toBeLessThan(50);
     expect(JSON.stringify(store.getState().api.queries)).not.toContain(
       '"track"',

@@ -8,14 +8,14 @@ import {
   formatStopwatch,
   type Quantity,
 } from '../../lib/format/quantity';
-import {getDayPeriod} from '../../lib/workouts/dayPeriod';
+import {getWorkoutPeriod} from '../../lib/workouts/workoutPeriod';
 import type {BaselineComparison} from '../../models/baseline';
 import type {Sport} from '../../models/healthRecords';
 import type {MetricKey} from '../../models/metricKey';
 import type {PersonalBest, WorkoutSummary} from '../../models/workout';
 
 /** A smaller difference from the baseline's mean reads as "about your usual". */
-const MINIMUM_EFFORT_DIFFERENCE_PERCENT = 5;
+const MIN_EFFORT_DIFFERENCE_PERCENT = 5;
 
 export interface WorkoutStatistic {
   metricKey: MetricKey;
@@ -52,7 +52,7 @@ export function createWorkoutFormatter(
     ...formatter,
     formatSportDistance,
     formatTitle: ({sport, startMs, utcOffsetMin}) =>
-      t(`names.${getDayPeriod(startMs, utcOffsetMin)}`, {
+      t(`names.${getWorkoutPeriod(startMs, utcOffsetMin)}`, {
         sport: t(`sports.${sport}`),
       }),
     formatBpm: bpm => formatInteger(bpm, t('bpm')),
@@ -65,7 +65,7 @@ export function createWorkoutFormatter(
       const percent =
         baseline.mean > 0 ? Math.round((value / baseline.mean - 1) * 100) : 0;
       const values = {percent: Math.abs(percent), sport: t(`sports.${sport}`)};
-      if (values.percent < MINIMUM_EFFORT_DIFFERENCE_PERCENT) {
+      if (values.percent < MIN_EFFORT_DIFFERENCE_PERCENT) {
         return t('effort.usual', values);
       }
       return t(percent > 0 ? 'effort.more' : 'effort.less', values);

@@ -5,12 +5,12 @@ import {Card} from '../../../components/Card';
 import {IconBadge} from '../../../components/IconBadge';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
-import {ARTICLES} from '../../../i18n/locales/en/articles/allArticles';
+import {ARTICLE_TEMPLATES} from '../../../i18n/locales/en/articles/allArticles';
 import {ARTICLE_CATEGORIES} from '../../../models/article';
 import {CATEGORY_ICONS} from '../categoryIcons';
 import {IntroductionCard} from './IntroductionCard';
 
-const [INTRODUCTION, ...OTHER_ARTICLES] = ARTICLES;
+const [INTRODUCTION, ...OTHER_ARTICLES] = ARTICLE_TEMPLATES;
 
 /** Every article, by category. */
 export function ArticleCatalog({

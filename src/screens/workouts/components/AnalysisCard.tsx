@@ -5,6 +5,7 @@ import {Card, CardHeader} from '../../../components/Card';
 import {ToggleChip} from '../../../components/Chip';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {formatStopwatch, toText} from '../../../lib/format/quantity';
+import {formatPoolLength} from '../../../lib/workouts/poolLength';
 import type {Segment} from '../../../lib/workouts/segments';
 import type {SegmentType} from '../segmentColumns';
 import {useProfileSeries, type ProfileSeries} from '../useProfileSeries';
@@ -64,7 +65,7 @@ export function AnalysisCard({
     if (type === 'lengths') {
       return t('segments.poolLengths', {
         count: analysis.laps.length,
-        length: toText(formatter.formatPoolDistance(record.poolLengthM ?? 0)),
+        length: toText(formatPoolLength(record.poolLengthM ?? 0)),
       });
     }
     return type && series ? t('segments.hint') : undefined;

@@ -1,5 +1,6 @@
-import {ARTICLE_VALUES} from '../../../../lib/articles/articleValues';
+import {createArticleValues} from '../../../../lib/articles/articleValues';
 import {interpolateValues} from '../../../../lib/articles/interpolateValues';
+import type {Formatter} from '../../../../lib/format/createFormatter';
 import type {Article} from '../../../../models/article';
 import {BODY_ARTICLES} from './bodyArticles';
 import {RECOVERY_ARTICLES} from './recoveryArticles';
@@ -18,7 +19,11 @@ export const ARTICLE_TEMPLATES: readonly Article[] = [
   ...ROUTE_ARTICLES,
 ];
 
-export const ARTICLES: readonly Article[] = ARTICLE_TEMPLATES.map(template => ({
-  ...template,
-  body: interpolateValues(template.body, ARTICLE_VALUES),
-}));
+/** The articles in the user's units and clock. */
+export function createArticles(formatter: Formatter): Article[] {
+  const values = createArticleValues(formatter);
+  return ARTICLE_TEMPLATES.map(template => ({
+    ...template,
+    body: interpolateValues(template.body, values),
+  }));
+}

@@ -1,8 +1,15 @@
-import {ARTICLE_VALUES} from '../../../../lib/articles/articleValues';
+import {createArticleValues} from '../../../../lib/articles/articleValues';
 import {PLACEHOLDER_PATTERN} from '../../../../lib/articles/interpolateValues';
+import {createFormatter} from '../../../../lib/format/createFormatter';
 import {METRIC_KEYS} from '../../../../models/metricKey';
-import {ARTICLE_TEMPLATES, ARTICLES} from './allArticles';
+import {ARTICLE_TEMPLATES, createArticles} from './allArticles';
 
+const FORMATTER = createFormatter({
+  unitSystem: 'metric',
+  uses24HourClock: true,
+});
+const ARTICLE_VALUES = createArticleValues(FORMATTER);
+const ARTICLES = createArticles(FORMATTER);
 const ARTICLE_IDS = ARTICLES.map(article => article.id);
 /** The ends of a score's scale, and the distance of a swim pace. */
 const ALLOWED_LITERALS = ['0', '100'];
@@ -31,6 +38,22 @@ test('no article value derives from a missing constant', () => {
     ),
   ).toEqual([]);
 });
+
+test.each([
+  ['bloodPressureTimeOfDay', /4:00\sam–11:59\sam/],
+  ['sleepDuration', /between 10\spm and 6\sam/],
+  ['poiVisits', /within \*\*197\sft\*\*/],
+])(
+  'the article %s follows imperial units and the 12-hour clock',
+  (id, expectedText) => {
+    const articles = createArticles(
+      createFormatter({unitSystem: 'imperial', uses24HourClock: false}),
+    );
+    expect(articles.find(article => article.id === id).body).toMatch(
+      expectedText,
+    );
+  },
+);
 
 describe.each(ARTICLE_TEMPLATES)('the article $id', ({body, sources}) => {
   test('has the method, research and limits sections', () => {

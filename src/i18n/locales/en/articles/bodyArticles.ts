@@ -49,7 +49,7 @@ A tense stretch is **{{minimumStressIntervalMin}} minutes or more** in which you
 | Level | Stress |
 |---|---|
 | Raised | {{raisedStress}} or more |
-| High | {{highStress}} or more for at least {{minimumStressIntervalMin}} of those minutes |
+| High | {{highStress}} or more for a stretch of {{minimumStressIntervalMin}} minutes within it |
 
 Each stretch is named by its time of day. Touch one in the list to find it on the line.
 

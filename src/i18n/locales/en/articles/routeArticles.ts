@@ -42,17 +42,17 @@ Expect your watch to disagree a little with the map. Gilgen-Ammann and colleague
 
 Wakemile turns [climb](#elevationGain) into extra flat distance, then divides by your own flat speed in that sport.
 
-| Sport | A metre of climb counts as |
+| Sport | A climb counts as |
 |---|---|
-| Run | {{runFlatMetersPerGainMeter}} m on the flat |
-| Walk | {{walkFlatMetersPerGainMeter}} m on the flat |
-| Ride | {{rideFlatMetersPerGainMeter}} m on the flat |
+| Run | {{runFlatMetersPerGainMeter}} times its height on the flat |
+| Walk | {{walkFlatMetersPerGainMeter}} times its height on the flat |
+| Ride | {{rideFlatMetersPerGainMeter}} times its height on the flat |
 
 Your speed is the median of your recent workouts in the sport, and needs {{minimumWorkoutCount}} of them. Until then you set it yourself. Asking for a loop by minutes uses your usual speed, hills included, to choose a distance. Your pace never leaves the phone.
 
-The expected [effort](#effort) is that flat distance multiplied by the effort that a flat metre of this sport usually costs you.
+The expected [effort](#effort) is that flat distance at the effort that this sport usually costs you on the flat.
 
-A route **fits today** when that effort is no more than {{effortBudgetTolerancePercent}}% over today’s allowance: your median effort in your main sport, scaled like [today’s session](#prescribedWorkout). On a Rest day the allowance is only your [room to train](#trainingCapacity), as a percentage of that median. Anything more is **a lot for today**.
+A route **fits today** when that effort is no more than {{effortBudgetTolerancePercent}}% over today’s allowance: your median effort in your main sport, scaled like [today’s session](#prescribedWorkout) by the [room to train](#trainingCapacity) that you have left. On a Rest day the allowance is only that room, as a percentage of that median. Anything more is **a lot for today**.
 
 ## The research
 
@@ -75,7 +75,7 @@ The method is Naismith’s rule. Scarf found that a metre of climb equals about 
     body: `
 ## How it is built
 
-Your phone lays each loop over your past tracks, on a grid of cells about {{coverageCellSizeM}} metres wide. A piece of the loop is your ground if a track passed through its cell or the next one.
+Your phone lays each loop over your past tracks, on a grid of cells about {{coverageCellSize}} wide, or wider for a very long loop. A piece of the loop is your ground if a track passed through its cell or the next one.
 
 | Label | Your ground |
 |---|---|
@@ -133,9 +133,9 @@ Sunset itself is plain astronomy. The uncertain part is [your time](#routeDurati
     body: `
 ## How it is built
 
-A place is notable when OpenStreetMap links it to Wikipedia or Wikidata and it is the kind of place that people visit. You have been there when a track passes within **{{poiVisitRadiusM}} metres** of it. Several passes in one workout count once.
+A place is notable when OpenStreetMap links it to Wikipedia or Wikidata and it is the kind of place that people visit. You have been there when a track passes within **{{poiVisitRadius}}** of it. Several passes in one workout count once.
 
-Places still to see are those within {{nearbyPoiRadiusKm}} km of you. A Sights loop needs at least {{minimumLandmarkCount}} notable places.
+Places still to see are those within {{nearbyPoiRadius}} of you. A Sights loop needs at least {{minimumLandmarkCount}} notable places.
 
 Places are fetched for a whole region and matched on your phone, so the requests do not trace where you go.
 

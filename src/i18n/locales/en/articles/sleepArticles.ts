@@ -106,7 +106,7 @@ Against a sleep laboratory, Chinoy and colleagues found consumer trackers good a
     body: `
 ## How it is built
 
-Your need is the median time asleep of those nights, in the last {{baselineDayCount}} days, after which you woke with a [recovery](#recovery) of **{{highRecovery}} or more**.
+Your need is the median time asleep of those nights, in the last {{baselineDayCount}} days, after which you woke with a [recovery](#recovery) of **{{highRecovery}} or more**. Only nights from the same device count.
 
 It takes {{minimumSleepNeedNightCount}} such nights, which is often a week or two after recovery starts. Until then Wakemile uses the median of all your nights and calls it **your usual** instead of your need.
 

@@ -21,7 +21,7 @@ The first line that fits decides the day.
 | **Hard** | Recovery is {{highRecovery}} or more, your [{{rollingEffortDayCount}}-day strain](#strain) is at most {{hardRollingEffortZScore}} standard deviation above your usual, and yesterday’s [stress](#stress) was under {{hardBlockingStress}}. |
 | **Easy** | Any other day. |
 
-Without a recovery score there is no call, except that a very short night is still Rest. While strain is being learned, it never stands in the way of Hard.
+Without a recovery score there is no call, except that a very short night is still Rest once {{minimumBaselineDayCount}} nights are known. While strain is being learned, it never stands in the way of Hard.
 
 ## The research
 

@@ -17,7 +17,7 @@ Each minute earns points by its [zone](#heartRateZones). From the easiest zone t
 
 > effort = the sum of minutes in a zone × that zone’s points
 
-A long easy outing and a short hard one can therefore cost the same. After {{minimumWorkoutCount}} workouts of a sport, each is set against [your usual](#baseline) for that sport. A workout without heart rate has no effort.
+A long easy outing and a short hard one can therefore cost the same. After {{minimumWorkoutCount}} workouts of a sport, each is set against [your usual](#baseline) for that sport. A workout has no effort without heart rate, or while your zones are being learned.
 
 If two apps recorded the same workout, it counts once: Wakemile keeps the richer record.
 
@@ -42,7 +42,7 @@ This is a summated heart rate zone method. Over two weeks of training by 33 peop
     body: `
 ## How it is built
 
-A workout’s heart rate comes from the readings that one device wrote during it. Zones divide your **heart rate reserve**, the span from your [resting heart rate](#restingHeartRate) to your maximum. The edges between them lie at **{{zoneEdgePercents}}** of that span.
+A workout’s heart rate comes from the readings that one device wrote during it. Zones divide your **heart rate reserve**, the span from your usual [resting heart rate](#restingHeartRate) to your maximum. The edges between them lie at **{{zoneEdgePercents}}** of that span.
 
 Your maximum is the one that you set in Settings. Without one, Wakemile uses the **highest seen**: your second-highest {{peakHeartRateDurationS}}-second workout peak in {{maximumHeartRateDayCount}} days. Taking the second keeps a single sensor spike from setting your zones. That needs {{minimumWorkoutCount}} workouts with heart rate. Your age is never used.
 
@@ -53,6 +53,7 @@ In 63 adults, Swain and Leutholtz found that a share of heart rate reserve match
 ## Limits
 
 - If you never go all out, the highest seen is too low and every workout looks too hard. Set your maximum if you know it.
+- Zones need a resting heart rate, from your nights or your health store.
 - The edges are round numbers, not your own lactate thresholds.
 - Medicines such as beta blockers change what a heart rate means.
 `,
@@ -67,7 +68,7 @@ In 63 adults, Swain and Leutholtz found that a share of heart rate reserve match
     body: `
 ## How it is built
 
-Where your device recorded a distance, Wakemile shows that, so the two agree. Otherwise it measures along the GPS track.
+Where your device recorded a distance, Wakemile shows that, so the two agree. If there is none, or it includes a GPS jump, Wakemile measures along the track.
 
 A GPS jump, a step too fast to be real for the sport, is replaced by the speed around it. If the cleaned track is within {{trackDistanceTolerancePercent}}% of the device’s distance, it is scaled to match, so that your [splits](#splits) add up to the total.
 
@@ -91,7 +92,7 @@ Gilgen-Ammann and colleagues tested eight sport watches and found average distan
     body: `
 ## How it is built
 
-Moving time is the workout’s length less its pauses. Besides the pauses that your device recorded, staying within **{{stopRadiusM}} metres for {{minimumStopDurationS}} seconds** counts as a stop, so a red light does not slow your pace.
+Moving time is the workout’s length less its pauses. Besides the pauses that your device recorded, staying within **{{stopRadius}} for {{minimumStopDurationS}} seconds** counts as a stop, so a red light does not slow your pace.
 
 > pace = moving time ÷ distance
 
@@ -118,7 +119,7 @@ Pace inherits the error of the [distance](#distance). In Gilgen-Ammann’s test 
     body: `
 ## How it is built
 
-Splits cut the track at every kilometre or mile, following your units. The last split holds whatever is left, so together they make the whole distance. Each shows its [pace](#pace) over moving time and its average heart rate. Touch one to find it on the chart.
+Splits cut the track at every kilometre or mile, following your units; a ride of more than {{longRideDistance}} is cut every {{longRideSplitDistance}}. The last split holds whatever is left, so together they make the whole track. Each shows its [pace](#pace) over moving time and its average heart rate. Touch one to find it on the chart.
 
 Laps are the marks that you or your watch made. In a pool, each mark is one length of the size that was set for the swim.
 
@@ -142,7 +143,7 @@ Sport watches measured courses of 400 m to 4.3 km to within a few per cent on av
     body: `
 ## How it is built
 
-Recorded height wobbles even on flat ground, and adding up every wobble would invent hills. Wakemile first averages height over **{{elevationSmoothingWindowM}} metres** of distance, then counts only rises of **{{elevationGainThresholdM}} metres** or more. A rise that passes that mark counts in full.
+Recorded height wobbles even on flat ground, and adding up every wobble would invent hills. Wakemile first averages height over **{{elevationSmoothingWindow}}** of distance, then counts only rises of **{{elevationGainThreshold}}** or more. A rise that passes that mark counts in full.
 
 A workout uses the heights in its track, a planned route uses terrain data, and an imported GPX file uses its own. Where there are none, you see a dash.
 
@@ -168,7 +169,7 @@ Climb matters because of the time and effort that it costs. From fell-running re
     body: `
 ## How it is built
 
-Wakemile slides each standard distance along every run and ride with a GPS track, and keeps the fastest stretch, wherever in the workout it lies. It also keeps your longest workout and your biggest [climb](#elevationGain) for each sport.
+Wakemile slides each standard distance along every run and ride with a GPS track, and keeps the fastest stretch, wherever in the workout it lies. It also keeps your longest run, walk, ride and swim, and on land your biggest [climb](#elevationGain) of {{minimumBestElevationGain}} or more.
 
 - Fastest times use the clock, **stops included**, so intervals with rests do not add up to a record.
 - GPS jumps are removed first, and a time beyond human limits is discarded.

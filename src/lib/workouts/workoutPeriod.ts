@@ -1,9 +1,12 @@
 import {getMinuteOfDay} from '../time/localDate';
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
+export type WorkoutPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
 /** The part of the day that names a workout, such as "Morning run". */
-export function getDayPeriod(timeMs: number, utcOffsetMin: number): DayPeriod {
+export function getWorkoutPeriod(
+  timeMs: number,
+  utcOffsetMin: number,
+): WorkoutPeriod {
   const hour = getMinuteOfDay(timeMs, utcOffsetMin) / 60;
   if (hour < 4 || hour >= 22) {
     return 'night';
