@@ -18,8 +18,8 @@ const PARENTS_PER_ROUND = 8;
 const MAX_ROUND_COUNT = 60;
 /** Besides the distinct loops, this many of the best survive each round. */
 const SURVIVOR_COUNT = 150;
-/** The search stops here once its result is adequate. */
-const USUAL_WORK_LIMIT = 35_000;
+/** Past this work, an adequate search stops as soon as a round gains no more than one circuit. */
+const USUAL_WORK_LIMIT = 60_000;
 /** The search stops in any case at this base plus this much for each metre of the target. */
 const MAX_WORK_BASE = 600_000;
 const MAX_WORK_PER_M = 12;
