@@ -1,22 +1,34 @@
-import type {Page} from 'playwright-core';
+import type {Locator, Page} from 'playwright-core';
 import type {Route} from '../../src/models/route';
 import {pressButton, pressTab} from './previewPage';
+
+const MAX_RETRY_COUNT = 2;
 
 export async function openLoopPlanner(page: Page): Promise<void> {
   await pressTab(page, 'Map');
   await pressButton(page, 'Plan Loop');
 }
 
-/** Waits for the cards, and returns the text of each. A cold emulator can exceed the timeout, so it retries once, as a user would. */
-export async function findLoopCards(page: Page): Promise<string[]> {
-  const cards = page.getByTestId('loop-card');
-  const timeoutNotice = page.getByText('That took too long');
-  await cards.or(timeoutNotice).first().waitFor();
-  if (await timeoutNotice.isVisible()) {
-    await pressButton(page, 'Try again');
-    await cards.first().waitFor();
+/** Waits for a callable's result. A cold emulator can exceed the client's timeout, so this retries as a user would. */
+export async function waitForResult(
+  page: Page,
+  result: Locator,
+): Promise<void> {
+  const retryButton = page.getByRole('button', {name: 'Try again'});
+  for (let retryCount = 0; retryCount < MAX_RETRY_COUNT; retryCount++) {
+    await result.or(retryButton).first().waitFor();
+    if (await result.first().isVisible()) {
+      return;
+    }
+    await retryButton.click();
   }
-  return cards.allInnerTexts();
+  await result.first().waitFor();
+}
+
+/** Waits for the cards, and returns the text of each. */
+export async function findLoopCards(page: Page): Promise<string[]> {
+  await waitForResult(page, page.getByTestId('loop-card'));
+  return page.getByTestId('loop-card').allInnerTexts();
 }
 
 /** Opens a card's preview, and returns the route that it shows. */

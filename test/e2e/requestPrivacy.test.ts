@@ -1,5 +1,5 @@
 import {FUNCTIONS_URL, PREVIEW_ORIGIN} from '../../dev/serverAddresses';
-import {findLoopCards, previewLoop} from './loopPlannerPage';
+import {findLoopCards, previewLoop, waitForResult} from './loopPlannerPage';
 import {findText, pressButton, pressTab, restartApp} from './previewPage';
 import {
   DRAW_TAP_POINTS,
@@ -10,6 +10,8 @@ import {
 import {setUpPreview} from './setUpPreview';
 
 const openApp = setUpPreview();
+/** The walk loads the app twice and opens five maps. */
+const WALK_TIMEOUT_MS = 480_000;
 const USER_POSITION = {lat: 47.2512, lon: 3.7523};
 
 /** Uses every screen that joins tracks and scores with the map, with a restart and its sync in between. */
@@ -35,12 +37,13 @@ async function useEveryMapFeature(page) {
   await pressButton(page, 'Map layers');
   await page.getByRole('switch', {name: 'Drinking water'}).click();
   await pressButton(page, 'Close');
-  await page.locator('[data-testid^="marker-poi-"]').first().waitFor();
+  await waitForResult(page, page.locator('[data-testid^="marker-poi-"]'));
   await page.getByLabel('Search places').fill('Beacon');
+  await waitForResult(page, page.getByText('Beacon Hill'));
   await pressButton(page, /Beacon Hill/);
   await pressButton(page, 'Close');
   await pressButton(page, 'Places');
-  await findText(page, /^First on/);
+  await waitForResult(page, page.getByText(/^First on/));
   await pressButton(page, /^Back$/);
 
   for (const tabName of ['Body', 'Workouts', 'Today']) {
@@ -48,80 +51,84 @@ async function useEveryMapFeature(page) {
   }
 }
 
-test('no request holds a track, the heatmap or a health value', async () => {
-  const page = await openApp({tier: 'premium', days: 60, ...USER_POSITION});
-  const requests = [];
-  page.context().on('request', request => requests.push(request));
-  await useEveryMapFeature(page);
+test(
+  'no request holds a track, the heatmap or a health value',
+  async () => {
+    const page = await openApp({tier: 'premium', days: 35, ...USER_POSITION});
+    const requests = [];
+    page.context().on('request', request => requests.push(request));
+    await useEveryMapFeature(page);
 
-  const isPreviewAsset = request =>
-    request.method() === 'GET' &&
-    request.url().startsWith(`${PREVIEW_ORIGIN}/`);
-  const calls = requests
-    .filter(request => !isPreviewAsset(request))
-    .map(request => ({
-      name: request.url().replace(`${FUNCTIONS_URL}/`, ''),
-      ...request.postDataJSON(),
-    }));
-  const tile = {
-    zoom: expect.any(Number),
-    x: expect.any(Number),
-    y: expect.any(Number),
-  };
-  const position = {lat: expect.any(Number), lon: expect.any(Number)};
-  // Each form is complete, so any further field, point or address fails the comparison.
-  const expectedForms = [
-    {
-      name: 'generateLoops',
-      data: {
-        start: USER_POSITION,
-        sport: 'run',
-        targetDistanceM: expect.any(Number),
-        options: {includeLandmarks: false, includeViewpoint: false},
+    const isPreviewAsset = request =>
+      request.method() === 'GET' &&
+      request.url().startsWith(`${PREVIEW_ORIGIN}/`);
+    const calls = requests
+      .filter(request => !isPreviewAsset(request))
+      .map(request => ({
+        name: request.url().replace(`${FUNCTIONS_URL}/`, ''),
+        ...request.postDataJSON(),
+      }));
+    const tile = {
+      zoom: expect.any(Number),
+      x: expect.any(Number),
+      y: expect.any(Number),
+    };
+    const position = {lat: expect.any(Number), lon: expect.any(Number)};
+    // Each form is complete, so any further field, point or address fails the comparison.
+    const expectedForms = [
+      {
+        name: 'generateLoops',
+        data: {
+          start: USER_POSITION,
+          sport: 'run',
+          targetDistanceM: expect.any(Number),
+          options: {includeLandmarks: false, includeViewpoint: false},
+        },
       },
-    },
-    {
-      name: 'searchPois',
-      data: {
-        query: 'Beacon',
-        biasPosition: {lat: 47.25, lon: expect.closeTo(3.75, 5)},
+      {
+        name: 'searchPois',
+        data: {
+          query: 'Beacon',
+          biasPosition: {lat: 47.25, lon: expect.closeTo(3.75, 5)},
+        },
       },
-    },
-    {
-      name: 'listPois',
-      data: {tile: {...tile, zoom: 9}, categories: ['drinkingWater']},
-    },
-    {
-      name: 'listPois',
-      data: {
-        tile: {...tile, zoom: 9},
-        categories: ['landmark', 'viewpoint', 'park'],
+      {
+        name: 'listPois',
+        data: {tile: {...tile, zoom: 9}, categories: ['drinkingWater']},
       },
-    },
-    {name: 'snapSegment', data: {from: position, to: position, sport: 'run'}},
-    {
-      name: 'verifyPurchase',
-      data: {
-        store: 'appStore',
-        receipt: expect.stringMatching(/^\{"id":"granted"/),
+      {
+        name: 'listPois',
+        data: {
+          tile: {...tile, zoom: 9},
+          categories: ['landmark', 'viewpoint', 'park'],
+        },
       },
-    },
-    // The preview asks for these before the app starts, to lay its synthetic tracks on streets.
-    {
-      name: 'generateLoops',
-      data: {
-        start: USER_POSITION,
-        sport: expect.any(String),
-        targetDistanceM: expect.any(Number),
+      {name: 'snapSegment', data: {from: position, to: position, sport: 'run'}},
+      {
+        name: 'verifyPurchase',
+        data: {
+          store: 'appStore',
+          receipt: expect.stringMatching(/^\{"id":"granted"/),
+        },
       },
-    },
-    // The preview's map stands in for Google's.
-    {name: 'getMapTile', data: {tile, layer: 'vector'}},
-  ];
+      // The preview asks for these before the app starts, to lay its synthetic tracks on streets.
+      {
+        name: 'generateLoops',
+        data: {
+          start: USER_POSITION,
+          sport: expect.any(String),
+          targetDistanceM: expect.any(Number),
+        },
+      },
+      // The preview's map stands in for Google's.
+      {name: 'getMapTile', data: {tile, layer: 'vector'}},
+    ];
 
-  for (const call of calls) {
-    expect(expectedForms).toContainEqual(call);
-  }
-  expect(calls).toEqual(expect.arrayContaining(expectedForms));
-  expect(calls.filter(({name}) => name === 'snapSegment')).toHaveLength(1);
-});
+    for (const call of calls) {
+      expect(expectedForms).toContainEqual(call);
+    }
+    expect(calls).toEqual(expect.arrayContaining(expectedForms));
+    expect(calls.filter(({name}) => name === 'snapSegment')).toHaveLength(1);
+  },
+  WALK_TIMEOUT_MS,
+);

@@ -94,7 +94,9 @@ test('a blank name is refused beside the field', async () => {
   fireEvent.changeText(screen.getByLabelText('Route name'), ' ');
   await pressButton('Save');
 
-  expect(screen.getByText('Give the route a name.')).toBeVisible();
+  await waitFor(() =>
+    expect(screen.getByText('Give the route a name.')).toBeVisible(),
+  );
 });
 
 test('deleting the last route returns to the empty list', async () => {
