@@ -1,6 +1,7 @@
 import {mkdir} from '@dr.pogodin/react-native-fs';
 import {open} from '@op-engineering/op-sqlite';
 import range from 'lodash/range';
+import {createOpSqliteDatabase} from '../../test/native/fakeOpSqlite';
 import {createDatabase} from '../db/database';
 import {sqlDriver, SYNCHRONOUS_ROW_COUNT} from './sqlDriver';
 
@@ -14,33 +15,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 jest.mock('@op-engineering/op-sqlite', () => ({open: jest.fn()}));
 
 const executeOffThread = jest.fn();
-
-/** The library's API over real SQLite. */
-function createLibraryDatabase(sqlite) {
-  function execute(sql, parameters) {
-    const [{columns = [], values = []} = {}] = sqlite.exec(sql, parameters);
-    const toScalar = value =>
-      ArrayBuffer.isView(value) ? new Uint8Array(value).buffer : value;
-    return {
-      rows: values.map(row =>
-        Object.fromEntries(
-          columns.map((column, index) => [column, toScalar(row[index])]),
-        ),
-      ),
-    };
-  }
-  return {
-    execute: async (sql, parameters) => execute(sql, parameters),
-    prepareStatement(sql) {
-      let boundParameters;
-      return {
-        bindSync: parameters => (boundParameters = parameters),
-        executeSync: () => execute(sql, boundParameters),
-        execute: async () => executeOffThread(execute(sql, boundParameters)),
-      };
-    },
-  };
-}
 
 async function openTable() {
   const database = createDatabase(await sqlDriver.open('health'));
@@ -63,7 +37,9 @@ beforeEach(async () => {
   const sqlJs = await require('sql.js')();
   jest
     .mocked(open)
-    .mockReturnValue(createLibraryDatabase(new sqlJs.Database()));
+    .mockReturnValue(
+      createOpSqliteDatabase(new sqlJs.Database(), executeOffThread),
+    );
 });
 
 test.each([
