@@ -1,6 +1,6 @@
 import {getLocalDate} from '../../lib/time/localDate';
 import type {BloodPressureRecord} from '../../models/healthRecords';
-import type {DateRange} from '../../models/localDate';
+import type {DateRange, LocalDate} from '../../models/localDate';
 import type {PreparedWrite, RecordBatch, SqlReader} from './recordBatch';
 
 /** Newest first. A reading that several apps copied is listed once. */
@@ -14,6 +14,20 @@ export function listBloodPressureRecords(
      GROUP BY time_ms, systolic, diastolic ORDER BY time_ms DESC, id`,
     [startDate, endDate],
   );
+}
+
+/** The dates of the first and last readings from `minDate` on; null without any. */
+export async function readBloodPressureRange(
+  reader: SqlReader,
+  minDate: LocalDate,
+): Promise<DateRange | null> {
+  const [{startDate, endDate}] = await reader.execute<
+    Record<keyof DateRange, LocalDate | null>
+  >(
+    'SELECT MIN(date) AS startDate, MAX(date) AS endDate FROM blood_pressure_readings WHERE date >= ?',
+    [minDate],
+  );
+  return startDate && endDate ? {startDate, endDate} : null;
 }
 
 export function prepareBloodPressureWrite({

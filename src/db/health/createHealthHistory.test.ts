@@ -101,6 +101,15 @@ describe('the 365-day limit', () => {
     ]);
   });
 
+  test('getBloodPressureRange starts at the first visible reading', async () => {
+    expect((await free.getBloodPressureRange()).startDate).toBe(
+      FIRST_VISIBLE_DATE,
+    );
+    expect((await premium.getBloodPressureRange()).startDate).toBe(
+      LAST_HIDDEN_DATE,
+    );
+  });
+
   test('getWorkoutDetail hides an older workout', async () => {
     expect(await free.getWorkoutDetail('watch-workout-19')).toBeNull();
     expect(

@@ -3,7 +3,10 @@ import {findPersonalBests} from '../../lib/workouts/personalBests';
 import type {DayDetail} from '../../models/dailyMetrics';
 import type {DateRange, LocalDate} from '../../models/localDate';
 import type {Database} from '../database';
-import {listBloodPressureRecords} from './bloodPressureRecords';
+import {
+  listBloodPressureRecords,
+  readBloodPressureRange,
+} from './bloodPressureRecords';
 import {listDailyMetrics} from './dailyMetrics';
 import {listDaySummaries} from './daySummaries';
 import type {HealthHistory, HistoryExtent} from './healthHistory';
@@ -98,6 +101,7 @@ export function createHealthHistory(
       ),
     listBloodPressureRecords: range =>
       listBloodPressureRecords(database, limitRange(range)),
+    getBloodPressureRange: () => readBloodPressureRange(database, minDate),
     listSleepSources: () => listSleepSources(database, minDate),
   };
 }

@@ -30,5 +30,7 @@ export interface HealthHistory {
   listPersonalBests(): Promise<PersonalBest[]>;
   /** Newest first. */
   listBloodPressureRecords(range?: DateRange): Promise<BloodPressureRecord[]>;
+  /** The dates of the first and last visible readings; null without any. */
+  getBloodPressureRange(): Promise<DateRange | null>;
   listSleepSources(): Promise<string[]>;
 }

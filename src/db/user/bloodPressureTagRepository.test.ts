@@ -6,6 +6,7 @@ import {
   deleteReadingTag,
   insertReadingTag,
   listReadingTags,
+  listUsedTags,
 } from './bloodPressureTagRepository';
 
 const COFFEE = {readingTimeMs: 1_799_748_000_000, tag: 'coffee'};
@@ -37,6 +38,13 @@ test('deleting a tag leaves it on other readings', async () => {
   await insertReadingTag(database, otherReadingTag);
   await deleteReadingTag(database, COFFEE);
   expect(await listReadingTags(database)).toEqual([otherReadingTag]);
+});
+
+test('used tags are distinct, most used first', async () => {
+  await insertReadingTag(database, COFFEE);
+  await insertReadingTag(database, {readingTimeMs: 1, tag: 'walk'});
+  await insertReadingTag(database, {readingTimeMs: 2, tag: 'walk'});
+  expect(await listUsedTags(database)).toEqual(['walk', 'coffee']);
 });
 
 test('a tag with SQL syntax is stored as text', async () => {

@@ -8,6 +8,14 @@ export function listReadingTags(database: Database): Promise<ReadingTag[]> {
   );
 }
 
+/** The distinct tags, most used first. */
+export async function listUsedTags(database: Database): Promise<string[]> {
+  const rows = await database.execute<{tag: string}>(
+    'SELECT tag FROM blood_pressure_tags GROUP BY tag ORDER BY COUNT(*) DESC, tag',
+  );
+  return rows.map(row => row.tag);
+}
+
 /** Normalises `tag`, and rejects when it fails `tagSchema`. A duplicate is ignored. */
 export async function insertReadingTag(
   database: Database,

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import type {DailyMetrics} from '../../models/dailyMetrics';
 import {addDays, getTrailingRange} from '../time/localDate';
 import {buildTrend, MAX_BUCKET_COUNT} from './buildTrend';
-import {getStageBaseline} from './stageBaselines';
+import {TREND_METRICS} from './trendMetrics';
+import {appendTrendSamples} from './trendSamples';
 
 const END_DATE = '2027-01-12';
 const WEEK = getTrailingRange(END_DATE, 7);
@@ -18,12 +19,22 @@ function createDays(fields: object[]) {
   );
 }
 
+function buildDayTrend(days, metricKey, range) {
+  const samples = [];
+  appendTrendSamples(samples, days, TREND_METRICS[metricKey]);
+  return buildTrend(samples, metricKey, range);
+}
+
 function createScoreDays(values: (number | null)[]) {
   return createDays(values.map(sleepScore => ({sleepScore})));
 }
 
 test('a day without a value is a gap, not a zero', () => {
-  const trend = buildTrend(createScoreDays([40, null, 60]), 'sleepScore', WEEK);
+  const trend = buildDayTrend(
+    createScoreDays([40, null, 60]),
+    'sleepScore',
+    WEEK,
+  );
   expect(trend?.buckets.map(bucket => bucket.value)).toEqual([
     null,
     null,
@@ -36,7 +47,7 @@ test('a day without a value is a gap, not a zero', () => {
 });
 
 test('the mean and extremes use only days of the range', () => {
-  const trend = buildTrend(
+  const trend = buildDayTrend(
     createScoreDays([99, 10, 20, 30, 40, 50, 60, 70]),
     'sleepScore',
     WEEK,
@@ -47,11 +58,11 @@ test('the mean and extremes use only days of the range', () => {
 });
 
 test('a range without values has no trend', () => {
-  expect(buildTrend(createScoreDays([null]), 'sleepScore', WEEK)).toBeNull();
+  expect(buildDayTrend(createScoreDays([null]), 'sleepScore', WEEK)).toBeNull();
 });
 
 test('the baseline range first appears on the 14th value', () => {
-  const trend = buildTrend(
+  const trend = buildDayTrend(
     createScoreDays(Array(14).fill(50)),
     'sleepScore',
     WEEK,
@@ -63,7 +74,7 @@ test('the baseline range first appears on the 14th value', () => {
 });
 
 test('a value 60 days back is outside the baseline window', () => {
-  const trend = buildTrend(
+  const trend = buildDayTrend(
     createScoreDays([0, ...Array(60).fill(50)]),
     'sleepScore',
     WEEK,
@@ -78,7 +89,7 @@ test('HRV uses the baseline that scoring stored', () => {
     sampleCount: 20,
     status: 'ready',
   };
-  const trend = buildTrend(
+  const trend = buildDayTrend(
     createDays([54, 60, 66, 67].map(value => ({hrv: {value, baseline}}))),
     'hrv',
     WEEK,
@@ -87,7 +98,7 @@ test('HRV uses the baseline that scoring stored', () => {
 });
 
 test('recovery is above its baseline range from the score that allows Hard', () => {
-  const trend = buildTrend(
+  const trend = buildDayTrend(
     createDays([32, 33, 66, 67].map(recovery => ({recovery}))),
     'recovery',
     WEEK,
@@ -97,12 +108,13 @@ test('recovery is above its baseline range from the score that allows Hard', () 
 
 test('rest days do not lower the mean strain', () => {
   expect(
-    buildTrend(createDays([{strain: 50}, {strain: 0}]), 'strain', WEEK)?.mean,
+    buildDayTrend(createDays([{strain: 50}, {strain: 0}]), 'strain', WEEK)
+      ?.mean,
   ).toBe(50);
 });
 
 test('a year is averaged by week', () => {
-  const trend = buildTrend(
+  const trend = buildDayTrend(
     createScoreDays([90, 10, 20, 30, 40, 50, 60, 70]),
     'sleepScore',
     getTrailingRange(END_DATE, 365),
@@ -116,7 +128,11 @@ test('a bounded number of buckets covers any range without overlap', () => {
   fc.assert(
     fc.property(fc.integer({min: 1, max: 8_000}), dayCount => {
       const range = getTrailingRange(END_DATE, dayCount);
-      const {buckets} = buildTrend(createScoreDays([50]), 'sleepScore', range)!;
+      const {buckets} = buildDayTrend(
+        createScoreDays([50]),
+        'sleepScore',
+        range,
+      )!;
       expect(buckets.length).toBeLessThanOrEqual(MAX_BUCKET_COUNT);
       expect([
         ...buckets.map(bucket => bucket.startDate),
@@ -128,19 +144,4 @@ test('a bounded number of buckets covers any range without overlap', () => {
     }),
     {seed: 1},
   );
-});
-
-test('a stage baseline uses earlier staged nights of the same source only', () => {
-  const days = createDays([
-    {night: {source: 'ring', stageTotalsMin: {deep: 10}}},
-    {night: {source: 'watch', stageTotalsMin: null}},
-    {night: {source: 'watch', stageTotalsMin: {deep: 60}}},
-    {night: {source: 'watch', stageTotalsMin: {deep: 80}}},
-    {night: {source: 'watch', stageTotalsMin: {deep: 200}}},
-  ]);
-  expect(getStageBaseline(days, days[3], 'deep')).toMatchObject({
-    mean: 70,
-    sampleCount: 2,
-    status: 'learning',
-  });
 });

@@ -2,7 +2,6 @@ import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import meanBy from 'lodash/meanBy';
 import minBy from 'lodash/minBy';
-import type {DailyMetrics} from '../../models/dailyMetrics';
 import type {DateRange} from '../../models/localDate';
 import {BASELINE_WINDOW_DAY_COUNT} from '../scoring/constants';
 import {addDays, fromDayIndex, toDayIndex} from '../time/localDate';
@@ -11,8 +10,8 @@ import {
   type BaselinePosition,
   type ValueRange,
 } from './baselinePosition';
-import {TREND_METRICS, type TrendMetricKey} from './trendMetrics';
-import {listTrendSamples, type TrendSample} from './trendSamples';
+import type {TrendMetricKey} from './trendMetrics';
+import type {TrendSample} from './trendSamples';
 
 export const TREND_PERIODS = ['week', 'month', 'year', 'all'] as const;
 export type TrendPeriod = (typeof TREND_PERIODS)[number];
@@ -27,6 +26,7 @@ export interface TrendBucket extends DateRange {
 }
 
 export interface Trend {
+  metricKey: TrendMetricKey;
   /** Oldest first, covering the whole range. */
   buckets: TrendBucket[];
   bucketDayCount: number;
@@ -81,15 +81,15 @@ function countPositions(
   return counts;
 }
 
-/** `days` cover `getTrendInputRange(range)`, oldest first. Null when no day of `range` has a value. */
+/** `allSamples` are oldest first. Null when none is in `range`. */
 export function buildTrend(
-  days: readonly DailyMetrics[],
+  allSamples: readonly TrendSample[],
   metricKey: TrendMetricKey,
   range: DateRange,
 ): Trend | null {
   const startIndex = toDayIndex(range.startDate);
   const endIndex = toDayIndex(range.endDate);
-  const samples = listTrendSamples(days, TREND_METRICS[metricKey]).filter(
+  const samples = allSamples.filter(
     ({dayIndex}) => dayIndex >= startIndex && dayIndex <= endIndex,
   );
   const lowest = minBy(samples, sample => sample.value);
@@ -119,6 +119,7 @@ export function buildTrend(
   ).reverse();
 
   return {
+    metricKey,
     buckets,
     bucketDayCount,
     mean: meanBy(samples, sample => sample.value),

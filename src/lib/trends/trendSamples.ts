@@ -40,13 +40,15 @@ function getSampleRange(
   return {min, max: metric.isScore ? Math.min(max, MAX_SCORE) : max};
 }
 
-/** One sample for each of `days` that has a value. `days` are ordered oldest first. */
-export function listTrendSamples(
+/** Adds a sample for each of `days` that has a value. `days` are oldest first, and later than `samples`. */
+export function appendTrendSamples(
+  samples: TrendSample[],
   days: readonly DailyMetrics[],
   metric: TrendMetric,
-): TrendSample[] {
-  const samples: TrendSample[] = [];
-  const windowValues: number[] = [];
+): void {
+  const windowValues = samples
+    .slice(-BASELINE_WINDOW_DAY_COUNT)
+    .map(sample => sample.value);
   for (const day of days) {
     const value = metric.getValue(day);
     if (value === null) {
@@ -69,5 +71,4 @@ export function listTrendSamples(
         metric.fixedRange ?? getSampleRange(day, metric, windowValues),
     });
   }
-  return samples;
 }

@@ -2,31 +2,49 @@ import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {InfoButton} from '../../components/MetricLink';
 import {StackScreen} from '../../components/StackScreen';
-import {HiddenHistoryCard} from '../../components/states/LockedCard';
+import {ErrorState} from '../../components/states/ErrorState';
+import {SkeletonCard} from '../../components/states/Skeleton';
 import {useScreenInsets} from '../../hooks/useScreenInsets';
-import type {BloodPressureReading} from '../../lib/bloodPressure/tags';
+import type {DateRange} from '../../models/localDate';
 import type {BodyScreenProps} from '../../navigation/stacks/BodyStack';
+import {useListBloodPressureReadingsQuery} from '../../store/bloodPressure/bloodPressureApi';
+import {ArticleButton} from '../articles/components/ArticleButton';
+import {YearPagingFooter} from '../body/components/YearPagingFooter';
+import {useYearPaging} from '../body/useYearPaging';
 import {ReadingRow} from './components/ReadingRow';
-import {ReadingsLoader} from './components/ReadingsLoader';
+import {ReadingRangeLoader} from './components/ReadingRangeLoader';
 import {TagEditorDialog} from './components/TagEditorDialog';
 import {TagFilter} from './components/TagFilter';
 import {useFilteredReadings} from './useFilteredReadings';
 
 function ReadingList({
-  readings,
+  readingRange,
   initialTag,
 }: {
-  readings: readonly BloodPressureReading[];
+  readingRange: DateRange;
   initialTag: string | null;
 }): ReactElement {
   const insets = useScreenInsets();
+  const paging = useYearPaging(readingRange);
+  const {
+    data: readings,
+    error,
+    isFetching,
+    refetch,
+  } = useListBloodPressureReadingsQuery(paging.range);
   const [filteredReadings, tagFilter] = useFilteredReadings(
-    readings,
+    readings ?? [],
     initialTag,
   );
   const [editedId, setEditedId] = useState<string>();
+
+  if (error) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+  if (!readings) {
+    return <SkeletonCard height={320} />;
+  }
   const editedReading = readings.find(reading => reading.id === editedId);
   const lastIndex = filteredReadings.length - 1;
   return (
@@ -40,16 +58,18 @@ function ReadingList({
         contentContainerStyle={{paddingBottom: insets.bottom}}
         renderItem={({item, index}) => (
           <View
-            className={`bg-card px-4 ${index === 0 ? 'rounded-t-card pt-1.5' : ''} ${index === lastIndex ? 'mb-2.5 rounded-b-card pb-1.5' : ''}`}>
+            className={`bg-card px-4 ${index === 0 ? 'rounded-t-card pt-1.5' : ''} ${index === lastIndex ? 'rounded-b-card pb-1.5' : ''}`}>
             <ReadingRow reading={item} onPress={() => setEditedId(item.id)} />
           </View>
         )}
-        ListFooterComponent={<HiddenHistoryCard />}
+        ListFooterComponent={
+          <YearPagingFooter paging={paging} isLoading={isFetching} />
+        }
       />
       {editedReading && (
         <TagEditorDialog
           reading={editedReading}
-          usedTags={tagFilter.tags}
+
           onClose={() => setEditedId(undefined)}
         />
       )}
@@ -67,18 +87,20 @@ export function BloodPressureReadingsScreen({
       subtitle={t('listHint')}
       isScrollable={false}
       trailing={
-        <View className="pr-3">
-          <InfoButton
-            metricKey="bloodPressure"
-            title={t('body:sections.bloodPressure')}
-          />
-        </View>
+        <ArticleButton
+          variant="inset"
+          title={t('body:sections.bloodPressure')}
+          metricKeys={['bloodPressure']}
+        />
       }>
-      <ReadingsLoader>
-        {readings => (
-          <ReadingList readings={readings} initialTag={route.params.tag} />
+      <ReadingRangeLoader>
+        {readingRange => (
+          <ReadingList
+            readingRange={readingRange}
+            initialTag={route.params.tag}
+          />
         )}
-      </ReadingsLoader>
+      </ReadingRangeLoader>
     </StackScreen>
   );
 }

@@ -100,13 +100,25 @@ test('a tag filter changes the averages', async () => {
   expect(await findAverage(30)).toHaveTextContent(/120\/80/);
 });
 
+test('a tag filter stays selected on dates without that tag', async () => {
+  await openBloodPressure([...READINGS, createReading(40, 150, 95)]);
+  await addTag('sauna');
+  fireEvent.press(screen.getByRole('checkbox', {name: 'sauna'}));
+
+  fireEvent.press(screen.getByRole('button', {name: 'Earlier'}));
+
+  expect(await screen.findByText('0 in these 30 days')).toBeOnTheScreen();
+});
+
 test('an earlier tag is suggested for another reading', async () => {
   await openBloodPressure();
   await addTag('sauna');
 
   fireEvent.press(await findReadingRow('Yesterday'));
 
-  expect(screen.getByRole('button', {name: 'Add sauna'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Add sauna'}),
+  ).toBeOnTheScreen();
 });
 
 test('removing the last use of the filtered tag clears the filter', async () => {

@@ -1,70 +1,77 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card, CardHeader} from '../../components/Card';
 import {SectionFootnote} from '../../components/SectionTitle';
+import {ErrorState} from '../../components/states/ErrorState';
 import {HiddenHistoryCard} from '../../components/states/LockedCard';
-
+import {SkeletonCard} from '../../components/states/Skeleton';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {
   filterReadingsByRange,
   LONG_AVERAGE_DAY_COUNT,
 } from '../../lib/bloodPressure/statistics';
-import type {BloodPressureReading} from '../../lib/bloodPressure/tags';
-import {getLocalDate, getTrailingRange} from '../../lib/time/localDate';
-import type {LocalDate} from '../../models/localDate';
+import {addDays, getTrailingRange} from '../../lib/time/localDate';
+import type {DateRange, LocalDate} from '../../models/localDate';
 import type {BodyScreenProps} from '../../navigation/stacks/BodyStack';
+import {useListBloodPressureReadingsQuery} from '../../store/bloodPressure/bloodPressureApi';
 import {selectToday} from '../../store/clock/clockSlice';
 import {RangePager} from '../body/components/RangePager';
 import {PressureOverview} from './components/PressureOverview';
 import {ReadingRow} from './components/ReadingRow';
-import {ReadingsLoader} from './components/ReadingsLoader';
+import {ReadingRangeLoader} from './components/ReadingRangeLoader';
 import {TagEditorDialog} from './components/TagEditorDialog';
 import {TagFilter} from './components/TagFilter';
 import {useFilteredReadings} from './useFilteredReadings';
 
 const PREVIEW_READING_COUNT = 5;
 
-function getReadingDate({
-  timeMs,
-  utcOffsetMin,
-}: BloodPressureReading): LocalDate {
-  return getLocalDate(timeMs, utcOffsetMin);
+/** Adds the windows before and after `range`, so that paging shows its readings at once. */
+function addAdjacentWindows({startDate, endDate}: DateRange): DateRange {
+  return {
+    startDate: addDays(startDate, -LONG_AVERAGE_DAY_COUNT),
+    endDate: addDays(endDate, LONG_AVERAGE_DAY_COUNT),
+  };
 }
 
 function BloodPressureContent({
-  readings,
+  readingRange,
 }: {
-  readings: readonly BloodPressureReading[];
+  readingRange: DateRange;
 }): ReactElement {
   const {t} = useTranslation('bloodPressure');
   const navigation = useNavigation<BodyScreenProps<'Body'>['navigation']>();
   const today = useAppSelector(selectToday);
-  const [filteredReadings, tagFilter] = useFilteredReadings(readings);
   const [pagedEndDate, setPagedEndDate] = useState<LocalDate>();
   const [editedId, setEditedId] = useState<string>();
-  const editedReading = readings.find(reading => reading.id === editedId);
 
   // After a break longer than the window, start at the latest reading instead of an empty chart.
-  const latestDate = getReadingDate(readings[0]);
   const isLatestOutdated =
-    latestDate < getTrailingRange(today, LONG_AVERAGE_DAY_COUNT).startDate;
-  const endDate = pagedEndDate ?? (isLatestOutdated ? latestDate : today);
-  const range = useMemo(
-    () => getTrailingRange(endDate, LONG_AVERAGE_DAY_COUNT),
-    [endDate],
+    readingRange.endDate <
+    getTrailingRange(today, LONG_AVERAGE_DAY_COUNT).startDate;
+  const range = getTrailingRange(
+    pagedEndDate ?? (isLatestOutdated ? readingRange.endDate : today),
+    LONG_AVERAGE_DAY_COUNT,
   );
-  const rangeReadings = useMemo(
-    () => filterReadingsByRange(filteredReadings, range),
-    [filteredReadings, range],
+  const limits = {startDate: readingRange.startDate, endDate: today};
+  const {
+    data: readings,
+    error,
+    refetch,
+  } = useListBloodPressureReadingsQuery(addAdjacentWindows(range));
+  const [rangeReadings, tagFilter] = useFilteredReadings(
+    filterReadingsByRange(readings ?? [], range),
   );
-  const limits = {
-    startDate: getReadingDate(readings[readings.length - 1]),
-    endDate: today,
-  };
 
+  if (error) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+  if (!readings) {
+    return <SkeletonCard height={260} />;
+  }
+  const editedReading = readings.find(reading => reading.id === editedId);
   return (
     <>
       <TagFilter {...tagFilter} />
@@ -112,7 +119,7 @@ function BloodPressureContent({
       {editedReading && (
         <TagEditorDialog
           reading={editedReading}
-          usedTags={tagFilter.tags}
+
           onClose={() => setEditedId(undefined)}
         />
       )}
@@ -122,8 +129,8 @@ function BloodPressureContent({
 
 export function BloodPressureSection(): ReactElement {
   return (
-    <ReadingsLoader>
-      {readings => <BloodPressureContent readings={readings} />}
-    </ReadingsLoader>
+    <ReadingRangeLoader>
+      {readingRange => <BloodPressureContent readingRange={readingRange} />}
+    </ReadingRangeLoader>
   );
 }

@@ -2,14 +2,14 @@ import {FlashList} from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
 import meanBy from 'lodash/meanBy';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
+import {ChartLegend} from '../../components/charts/ChartLegend';
 import {MetricLink} from '../../components/MetricLink';
 import {StackScreen} from '../../components/StackScreen';
 import {ErrorState} from '../../components/states/ErrorState';
-import {HiddenHistoryCard} from '../../components/states/LockedCard';
+import {HealthAccessState} from '../../components/states/HealthAccessState';
 import {SkeletonCard} from '../../components/states/Skeleton';
 import {StateCard} from '../../components/states/StateCard';
 import {Text} from '../../components/Text';
@@ -17,14 +17,16 @@ import {useHealthAccess} from '../../hooks/useHealthAccess';
 import {useScreenInsets} from '../../hooks/useScreenInsets';
 import {formatDate} from '../../lib/format/formatDate';
 import {formatMinutes, toText} from '../../lib/format/quantity';
-import {getTrailingRange} from '../../lib/time/localDate';
-import {PERIOD_DAY_COUNTS} from '../../lib/trends/buildTrend';
 import type {DailyMetrics} from '../../models/dailyMetrics';
 import type {SleepPeriod} from '../../models/night';
 import type {BodyScreenProps} from '../../navigation/stacks/BodyStack';
 import {useListDailyMetricsQuery} from '../../store/health/healthApi';
+import {SLEEP_STAGE_COLORS} from '../../themes/dataColors';
+import {ArticleButton} from '../articles/components/ArticleButton';
+import {YearPagingFooter} from '../body/components/YearPagingFooter';
 import {useDateLimits} from '../body/useDateLimits';
-import {NightRow} from './components/NightRow';
+import {useYearPaging} from '../body/useYearPaging';
+import {BAR_STAGES, NightRow} from './components/NightRow';
 
 type NightListItem =
   | {type: 'month'; key: string; meanAsleepMin: number}
@@ -57,19 +59,15 @@ export function NightListScreen({
   const {t} = useTranslation('body');
   const insets = useScreenInsets();
   const {storeName} = useHealthAccess();
-  const limits = useDateLimits();
-  const [yearCount, setYearCount] = useState(1);
-  const range = getTrailingRange(
-    limits.endDate,
-    yearCount * PERIOD_DAY_COUNTS.year,
-  );
+  const paging = useYearPaging(useDateLimits());
   const {
     data: days,
     error,
     isFetching,
     refetch,
-  } = useListDailyMetricsQuery(range);
+  } = useListDailyMetricsQuery(paging.range);
   const items = useMemo(() => createListItems(days ?? []), [days]);
+  const hasStages = days?.some(day => day.night?.stageTotalsMin);
 
   function renderItem({item}: {item: NightListItem}): ReactElement {
     if (item.type === 'night') {
@@ -100,7 +98,16 @@ export function NightListScreen({
   }
 
   return (
-    <StackScreen title={t('nights.title')} isScrollable={false}>
+    <StackScreen
+      title={t('nights.title')}
+      isScrollable={false}
+      trailing={
+        <ArticleButton
+          variant="inset"
+          title={t('nights.title')}
+          metricKeys={['sleepScore', 'sleepDuration', 'sleepStages']}
+        />
+      }>
       {error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
@@ -111,31 +118,36 @@ export function NightListScreen({
           renderItem={renderItem}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{paddingBottom: insets.bottom}}
+          ListHeaderComponent={
+            hasStages ? (
+              <View className="px-2 pt-1">
+                <ChartLegend
+                  items={BAR_STAGES.map(stage => ({
+                    label: t(`sleep.stages.${stage}`),
+                    color: SLEEP_STAGE_COLORS[stage],
+                  }))}
+                />
+              </View>
+            ) : null
+          }
           ListEmptyComponent={
             days ? (
-              <StateCard
-                icon={MoonStar}
-                tone="sleep"
-                title={t('sleep.noTracker.title')}
-                body={t('sleep.noTracker.body', {store: storeName})}
+              <HealthAccessState
+                fallback={
+                  <StateCard
+                    icon={MoonStar}
+                    tone="sleep"
+                    title={t('sleep.noTracker.title')}
+                    body={t('sleep.noTracker.body', {store: storeName})}
+                  />
+                }
               />
             ) : (
               <SkeletonCard height={320} />
             )
           }
           ListFooterComponent={
-            <View className="pt-2">
-              {range.startDate > limits.startDate ? (
-                <Button
-                  variant="secondary"
-                  label={t('nights.showEarlier')}
-                  isLoading={isFetching}
-                  onPress={() => setYearCount(yearCount + 1)}
-                />
-              ) : (
-                <HiddenHistoryCard />
-              )}
-            </View>
+            <YearPagingFooter paging={paging} isLoading={isFetching} />
           }
         />
       )}

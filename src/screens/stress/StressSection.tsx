@@ -3,6 +3,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ButtonProps} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {ErrorState} from '../../components/states/ErrorState';
@@ -10,28 +11,23 @@ import {HealthAccessState} from '../../components/states/HealthAccessState';
 import {SkeletonCard} from '../../components/states/Skeleton';
 import {StateCard} from '../../components/states/StateCard';
 import {useHealthAccess} from '../../hooks/useHealthAccess';
-import {
-  MIN_BASELINE_DAY_COUNT,
-  MIN_STRESS_BUCKET_COUNT,
-  STRESS_BUCKET_MS,
-} from '../../lib/scoring/constants';
-import {HOUR_MS} from '../../lib/time/durations';
+import {MIN_BASELINE_DAY_COUNT} from '../../lib/scoring/constants';
 import type {DailyMetrics} from '../../models/dailyMetrics';
 import {useGetDayDetailQuery} from '../../store/health/healthApi';
 import {LearningCard} from '../body/components/LearningCard';
 import type {DailySectionProps} from '../body/dailySections';
 import {StressDay} from './components/StressDay';
+import {MIN_STILL_HOURS} from './minStillHours';
 
-const MIN_STILL_HOURS = (MIN_STRESS_BUCKET_COUNT * STRESS_BUCKET_MS) / HOUR_MS;
-
-/** The day's line where it has one; otherwise `emptyState`. */
+/** The day's line where it has one; otherwise an empty state. */
 function StressDetail({
   day,
-  emptyState,
+  earlierDayAction,
 }: {
   day: DailyMetrics;
-  emptyState: ReactElement;
+  earlierDayAction: ButtonProps | undefined;
 }): ReactElement {
+  const {t} = useTranslation('body');
   const {currentData: detail, error, refetch} = useGetDayDetailQuery(day.date);
   if (error) {
     return <ErrorState error={error} onRetry={refetch} />;
@@ -40,9 +36,19 @@ function StressDetail({
     return <SkeletonCard height={260} />;
   }
   return detail && detail.stressPoints.length > 0 ? (
-    <StressDay key={day.date} day={day} detail={detail} />
+    <StressDay
+      key={day.date}
+      day={day}
+      detail={detail}
+      earlierDayAction={earlierDayAction}
+    />
   ) : (
-    emptyState
+    <StateCard
+      icon={Activity}
+      title={t('stress.noDay.title')}
+      body={t('stress.noDay.body', {hours: MIN_STILL_HOURS})}
+      action={earlierDayAction}
+    />
   );
 }
 
@@ -102,21 +108,14 @@ export function StressSection({
     <>
       <StressDetail
         day={day}
-        emptyState={
-          <StateCard
-            icon={Activity}
-            title={t('stress.noDay.title')}
-            body={t('stress.noDay.body', {hours: MIN_STILL_HOURS})}
-            action={
-              previousDate
-                ? {
-                    label: t('stress.noDay.action'),
-                    variant: 'secondary',
-                    onPress: () => onSelectDate(previousDate),
-                  }
-                : undefined
-            }
-          />
+        earlierDayAction={
+          previousDate
+            ? {
+                label: t('stress.noDay.action'),
+                variant: 'secondary',
+                onPress: () => onSelectDate(previousDate),
+              }
+            : undefined
         }
       />
       <Card variant="list">

@@ -1,9 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import Info from 'lucide-react-native/icons/info';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {IconButton} from '../../components/IconButton';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {StackScreen} from '../../components/StackScreen';
 import {ErrorState} from '../../components/states/ErrorState';
@@ -13,15 +11,14 @@ import {Skeleton} from '../../components/states/Skeleton';
 import {StateCard} from '../../components/states/StateCard';
 import {getTrailingRange} from '../../lib/time/localDate';
 import {
-  buildTrend,
-  getTrendInputRange,
   PERIOD_DAY_COUNTS,
   TREND_PERIODS,
   type TrendPeriod,
 } from '../../lib/trends/buildTrend';
 import type {LocalDate} from '../../models/localDate';
 import type {RootScreenProps} from '../../navigation/routeParams';
-import {useListDailyMetricsQuery} from '../../store/health/healthApi';
+import {useGetTrendQuery} from '../../store/trends/trendsApi';
+import {ArticleButton} from '../articles/components/ArticleButton';
 import {RangePager} from '../body/components/RangePager';
 import {useDateLimits} from '../body/useDateLimits';
 import {MetricPicker} from './components/MetricPicker';
@@ -33,7 +30,7 @@ export function TrendScreen({
   navigation,
   route,
 }: RootScreenProps<'Trend'>): ReactElement {
-  const {t} = useTranslation(['body', 'common']);
+  const {t} = useTranslation('body');
   const {metricKey} = route.params;
   const title = t(`trends.metrics.${metricKey}`);
   const limits = useDateLimits();
@@ -48,20 +45,8 @@ export function TrendScreen({
           pagedEndDate ?? limits.endDate,
           PERIOD_DAY_COUNTS[period],
         );
-  const {startDate, endDate} = range;
-  const {
-    currentData: days,
-    error,
-    refetch,
-  } = useListDailyMetricsQuery(getTrendInputRange(range));
-  const trend = useMemo(
-    () => days && buildTrend(days, metricKey, {startDate, endDate}),
-    [days, metricKey, startDate, endDate],
-  );
-
-  function openArticle(): void {
-    navigation.navigate('Article', {metricKey});
-  }
+  // `data` keeps the previous trend on screen while the next one loads.
+  const {data: trend, error, refetch} = useGetTrendQuery({metricKey, range});
 
   function renderTrend(): ReactElement {
     if (error) {
@@ -75,13 +60,14 @@ export function TrendScreen({
         <HealthAccessState
           fallback={
             <StateCard
+              isCompact
               icon={ChartLine}
               title={t('trends.empty.title')}
               body={t('trends.empty.body')}
               action={{
                 label: t('trends.empty.action'),
                 variant: 'secondary',
-                onPress: openArticle,
+                onPress: () => navigation.navigate('Article', {metricKey}),
               }}
             />
           }
@@ -90,8 +76,8 @@ export function TrendScreen({
     }
     return (
       <>
-        <TrendSummary trend={trend} metricKey={metricKey} />
-        <TrendChart trend={trend} metricKey={metricKey} />
+        <TrendSummary trend={trend} />
+        <TrendChart trend={trend} />
       </>
     );
   }
@@ -101,12 +87,7 @@ export function TrendScreen({
       title={title}
       subtitle={t('trends.title')}
       trailing={
-        <IconButton
-          icon={Info}
-          variant="inset"
-          accessibilityLabel={t('common:article.about', {title})}
-          onPress={openArticle}
-        />
+        <ArticleButton variant="inset" title={title} metricKeys={[metricKey]} />
       }>
       <MetricPicker
         value={metricKey}
@@ -128,8 +109,8 @@ export function TrendScreen({
         />
         {renderTrend()}
       </Card>
-      {trend && <TrendStatistics trend={trend} metricKey={metricKey} />}
-      {startDate <= limits.startDate && <HiddenHistoryCard />}
+      {trend && <TrendStatistics trend={trend} />}
+      {range.startDate <= limits.startDate && <HiddenHistoryCard />}
     </StackScreen>
   );
 }

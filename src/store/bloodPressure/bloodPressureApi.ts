@@ -2,6 +2,7 @@ import {
   deleteReadingTag,
   insertReadingTag,
   listReadingTags,
+  listUsedTags,
 } from '../../db/user/bloodPressureTagRepository';
 import {
   attachTags,
@@ -14,11 +15,16 @@ import {createQueryFn} from '../createQueryFn';
 
 export const bloodPressureApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    /** Newest first; the whole visible history without a range. */
-    listBloodPressureReadings: build.query<
-      BloodPressureReading[],
-      DateRange | undefined
-    >({
+    getBloodPressureRange: build.query<DateRange | null, void>({
+      queryFn: createQueryFn((_, {history}) => history.getBloodPressureRange()),
+      providesTags: ['Health'],
+    }),
+    listUsedTags: build.query<string[], void>({
+      queryFn: createQueryFn((_, {databases}) => listUsedTags(databases.user)),
+      providesTags: ['BloodPressureTag'],
+    }),
+    /** Newest first. */
+    listBloodPressureReadings: build.query<BloodPressureReading[], DateRange>({
       queryFn: createQueryFn(async (range, {history, databases}) =>
         attachTags(
           await history.listBloodPressureRecords(range),
@@ -45,6 +51,8 @@ export const bloodPressureApi = baseApi.injectEndpoints({
 });
 
 export const {
+  useGetBloodPressureRangeQuery,
+  useListUsedTagsQuery,
   useListBloodPressureReadingsQuery,
   useAddReadingTagMutation,
   useRemoveReadingTagMutation,

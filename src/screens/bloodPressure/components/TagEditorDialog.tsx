@@ -23,6 +23,7 @@ import {
 import {getSourceName} from '../../../lib/sources/getSourceName';
 import {
   useAddReadingTagMutation,
+  useListUsedTagsQuery,
   useRemoveReadingTagMutation,
 } from '../../../store/bloodPressure/bloodPressureApi';
 import {useReadingTimeLabel} from '../useReadingTimeLabel';
@@ -61,19 +62,17 @@ function TagButtons({
 
 interface TagEditorDialogProps {
   reading: BloodPressureReading;
-  /** Suggested first, in this order. */
-  usedTags: readonly string[];
   onClose: () => void;
 }
 
 /** Each change is saved at once. Closing also saves typed text, so that none is lost. */
 export function TagEditorDialog({
   reading,
-  usedTags,
   onClose,
 }: TagEditorDialogProps): ReactElement {
   const {t} = useTranslation(['bloodPressure', 'common']);
   const timeLabel = useReadingTimeLabel(reading);
+  const {data: usedTags = []} = useListUsedTagsQuery();
   const [addReadingTag] = useAddReadingTagMutation();
   const [removeReadingTag] = useRemoveReadingTagMutation();
   const [inputText, setInputText] = useState('');

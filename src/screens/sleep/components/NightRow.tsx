@@ -14,7 +14,7 @@ import {SLEEP_STAGE_COLORS} from '../../../themes/dataColors';
 
 /** The sleep that fills the bar. */
 const FULL_BAR_MIN = 10 * 60;
-const BAR_STAGES = ['deep', 'core', 'rem'] as const;
+export const BAR_STAGES = ['deep', 'core', 'rem'] as const;
 
 function DurationBar({
   night: {asleepMin, stageTotalsMin},

@@ -51,7 +51,7 @@ export function StageRow({
           </Text>
         </View>
       </View>
-      <View className="min-w-[8.5rem] flex-1 flex-row items-center gap-1">
+      <View className="min-w-[8rem] flex-1 flex-row items-center gap-1">
         <View className="flex-1">
           {isReady ? (
             <BaselineBar comparison={comparison} color={color} />

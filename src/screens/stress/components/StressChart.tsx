@@ -9,7 +9,7 @@ import {
 import {useFormatter} from '../../../hooks/useFormatter';
 import {MAX_SCORE, SCORE_MIDPOINT} from '../../../lib/scoring/constants';
 import {HOUR_MS} from '../../../lib/time/durations';
-import {buildStressLine} from '../../../lib/trends/stressLine';
+import {buildStressLine} from '../../../lib/stress/stressLine';
 import {STRESS_BASELINE_RANGE} from '../../../lib/trends/trendMetrics';
 import type {DailyMetrics, DayDetail} from '../../../models/dailyMetrics';
 import type {TimeInterval} from '../../../models/healthRecords';
@@ -153,7 +153,7 @@ export function StressChart({
       />
       <ChartLegend
         items={[
-          {label: t('baseline'), color: colors.track},
+          {label: t('baseline'), color: colors.muted, opacity: 0.35},
           ...(sleepPeriods.length > 0
             ? [
                 {

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Button, type ButtonProps} from '../../../components/Button';
 import {Card, CardHeader} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
 import {InfoButton} from '../../../components/MetricLink';
@@ -15,13 +16,14 @@ import {
 } from '../../../lib/format/quantity';
 import {MINUTE_MS} from '../../../lib/time/durations';
 import {getBaselinePosition} from '../../../lib/trends/baselinePosition';
-import {getTimeOfDay} from '../../../lib/trends/timeOfDay';
+import {getTimeOfDay} from '../../../lib/stress/timeOfDay';
 import {STRESS_BASELINE_RANGE} from '../../../lib/trends/trendMetrics';
 import type {
   DailyMetrics,
   DayDetail,
   StressInterval,
 } from '../../../models/dailyMetrics';
+import {MIN_STILL_HOURS} from '../minStillHours';
 import {StressChart} from './StressChart';
 
 interface IntervalRowProps {
@@ -65,16 +67,18 @@ function IntervalRow({
 export function StressDay({
   day,
   detail,
+  earlierDayAction,
 }: {
   day: DailyMetrics;
-  detail: DayDetail;
+  detail: DayDetail; /** Offered while the day has no score. */
+  earlierDayAction: ButtonProps | undefined;
 }): ReactElement {
   const {t} = useTranslation('body');
   const [selectedStartMs, setSelectedStartMs] = useState<number | null>(null);
   const {stress, stressIntervals} = day;
   const summary =
     stress === null
-      ? t('stress.unscored')
+      ? t('stress.unscored', {hours: MIN_STILL_HOURS})
       : t('stress.summary', {
           count: stressIntervals.length,
           position: t(
@@ -101,34 +105,39 @@ export function StressDay({
           selectedStartMs={selectedStartMs}
           summary={summary}
         />
+        {stress === null && earlierDayAction && (
+          <Button {...earlierDayAction} />
+        )}
       </Card>
-      <Card>
-        <CardHeader
-          title={t('stress.intervals.title')}
-          metricKey="stressIntervals"
-        />
-        {stressIntervals.map(interval => {
-          const isSelected = interval.startMs === selectedStartMs;
-          return (
-            <IntervalRow
-              key={interval.startMs}
-              interval={interval}
-              utcOffsetMin={detail.utcOffsetMin}
-              isSelected={isSelected}
-              onPress={() =>
-                setSelectedStartMs(isSelected ? null : interval.startMs)
-              }
-            />
-          );
-        })}
-        <Text variant="caption" tone="muted">
-          {t(
-            stressIntervals.length > 0
-              ? 'stress.intervals.note'
-              : 'stress.intervals.none',
-          )}
-        </Text>
-      </Card>
+      {(stress !== null || stressIntervals.length > 0) && (
+        <Card>
+          <CardHeader
+            title={t('stress.intervals.title')}
+            metricKey="stressIntervals"
+          />
+          {stressIntervals.map(interval => {
+            const isSelected = interval.startMs === selectedStartMs;
+            return (
+              <IntervalRow
+                key={interval.startMs}
+                interval={interval}
+                utcOffsetMin={detail.utcOffsetMin}
+                isSelected={isSelected}
+                onPress={() =>
+                  setSelectedStartMs(isSelected ? null : interval.startMs)
+                }
+              />
+            );
+          })}
+          <Text variant="caption" tone="muted">
+            {t(
+              stressIntervals.length > 0
+                ? 'stress.intervals.note'
+                : 'stress.intervals.none',
+            )}
+          </Text>
+        </Card>
+      )}
     </>
   );
 }

@@ -17,7 +17,6 @@ import {
   type Trend,
   type TrendBucket,
 } from '../../../lib/trends/buildTrend';
-import type {TrendMetricKey} from '../../../lib/trends/trendMetrics';
 import {useTheme} from '../../../themes/ThemeProvider';
 import {TREND_APPEARANCES} from '../trendAppearance';
 
@@ -69,13 +68,8 @@ function createBandPath(
   );
 }
 
-export function TrendChart({
-  trend,
-  metricKey,
-}: {
-  trend: Trend;
-  metricKey: TrendMetricKey;
-}): ReactElement {
+export function TrendChart({trend}: {trend: Trend}): ReactElement {
+  const {metricKey} = trend;
   const {t} = useTranslation('body');
   const {colors} = useTheme();
   const {

@@ -9,19 +9,13 @@ import {MetricValue} from '../../../components/MetricValue';
 import {formatInteger} from '../../../lib/format/quantity';
 import {BASELINE_POSITIONS} from '../../../lib/trends/baselinePosition';
 import type {Trend} from '../../../lib/trends/buildTrend';
-import type {TrendMetricKey} from '../../../lib/trends/trendMetrics';
 import {useDayLabel} from '../../body/useDayLabel';
 import {TREND_APPEARANCES} from '../trendAppearance';
 
 const POSITION_OPACITIES = {below: 0.25, within: 0.6, above: 1};
 
-export function TrendStatistics({
-  trend,
-  metricKey,
-}: {
-  trend: Trend;
-  metricKey: TrendMetricKey;
-}): ReactElement {
+export function TrendStatistics({trend}: {trend: Trend}): ReactElement {
+  const {metricKey} = trend;
   const {t} = useTranslation('body');
   const getDayLabel = useDayLabel();
   const {color, formatValue} = TREND_APPEARANCES[metricKey];

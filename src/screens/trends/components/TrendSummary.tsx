@@ -6,18 +6,12 @@ import {Text} from '../../../components/Text';
 import {toText} from '../../../lib/format/quantity';
 import {getBaselinePosition} from '../../../lib/trends/baselinePosition';
 import type {Trend} from '../../../lib/trends/buildTrend';
-import type {TrendMetricKey} from '../../../lib/trends/trendMetrics';
 import {useDayLabel} from '../../body/useDayLabel';
 import {TREND_APPEARANCES} from '../trendAppearance';
 
 /** The period's mean, and its latest value against the baseline. */
-export function TrendSummary({
-  trend,
-  metricKey,
-}: {
-  trend: Trend;
-  metricKey: TrendMetricKey;
-}): ReactElement {
+export function TrendSummary({trend}: {trend: Trend}): ReactElement {
+  const {metricKey} = trend;
   const {t} = useTranslation('body');
   const getDayLabel = useDayLabel();
   const {formatValue} = TREND_APPEARANCES[metricKey];
