@@ -3,6 +3,8 @@ import {execFileSync} from 'node:child_process';
 const READER_SCRIPT = `
   import {readFileSync} from 'node:fs';
   import {extractText, getDocumentProxy, getResolvedPDFJS} from 'unpdf';
+  // PDF.js needs this to load a font, and without it ends the operator list early. Node 20 lacks it.
+  ArrayBuffer.prototype.transferToFixedLength ??= function (length) { return this.slice(0, length); };
   const pdf = await getDocumentProxy(new Uint8Array(readFileSync(0)), {verbosity: 0});
   const {OPS} = await getResolvedPDFJS();
   const {fnArray, argsArray} = await (await pdf.getPage(1)).getOperatorList();

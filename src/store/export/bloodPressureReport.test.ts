@@ -53,6 +53,14 @@ test('an invalid reading is listed but not averaged', async () => {
   expect(text).toMatch(/70\s+110\s+INVALID/);
 });
 
+test('the chart has a systolic and a diastolic bar for each day with a reading', async () => {
+  const {roundLineCount} = readPdf(
+    await exportReport('pdf', createReadings([1, 2, 5])),
+  );
+
+  expect(roundLineCount).toBe(6);
+});
+
 test('every reading in the range is listed, with the table header on each page', async () => {
   const {pageTexts} = readPdf(
     await exportReport('pdf', createReadings(range(120))),
