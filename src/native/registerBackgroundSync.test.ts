@@ -81,3 +81,15 @@ test('reports a failure when the store cannot be read', async () => {
   services.healthSource.failure = new Error('locked');
   expect(await runTask()).toBe(BackgroundTaskResult.Failed);
 });
+
+test('the task ends only after a slow write of the widgets’ snapshot', async () => {
+  await completeOnboarding();
+  let storedDate;
+  services.widgets.setSnapshot = async snapshot => {
+    await new Promise(resolve => setTimeout(resolve, 200));
+    storedDate = snapshot.date;
+  };
+  await runTask();
+
+  expect(storedDate).toBe('2027-01-12');
+});

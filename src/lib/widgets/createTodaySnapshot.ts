@@ -103,21 +103,21 @@ function describeRecommendation(
     };
   }
   const {recoveryStatus, recoveryNightCount} = metrics;
-  const values = {
-    nightCount: recoveryNightCount,
-    totalCount: MIN_BASELINE_DAY_COUNT,
-  };
+  if (recoveryStatus === 'learning') {
+    return {
+      title: t('snapshot.learning.title'),
+      headline: t('snapshot.learning.headline', {
+        nightCount: recoveryNightCount,
+        totalCount: MIN_BASELINE_DAY_COUNT,
+      }),
+    };
+  }
   return {
-    title: t(
-      recoveryStatus === 'learning'
-        ? 'snapshot.learning'
-        : 'snapshot.noRecommendation',
-      values,
-    ),
+    title: t('snapshot.noRecommendation'),
     headline:
       recoveryStatus === 'ready'
         ? ''
-        : tToday(`status.${recoveryStatus}.title`, values),
+        : tToday(`status.${recoveryStatus}.title`),
   };
 }
 

@@ -58,7 +58,7 @@ describe('Android', () => {
   });
 
   test('a redraw uses the stored snapshot until local midnight', async () => {
-    expect(await getRedrawnTitle()).toBe('Learning 3/14');
+    expect(await getRedrawnTitle()).toBe('Learning');
 
     clock.nowMs += 60_000;
     expect(await getRedrawnTitle()).toBe('No call yet');

@@ -20,7 +20,7 @@ const buildTree = (value, size, today = snapshot.date) =>
 describe.each(Object.keys(SIZES))('the %s widget', size => {
   test.each([
     ['Hard', snapshot],
-    ['Learning 3/14', learningSnapshot],
+    ['Learning', learningSnapshot],
     ['No data', {...snapshot, content: createEmptyContent('noData')}],
     ['No access', {...snapshot, content: createEmptyContent('noAccess')}],
     ['No call yet', {...snapshot, date: '2027-01-11'}],

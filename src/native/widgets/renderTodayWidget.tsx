@@ -24,6 +24,7 @@ const RING_GAP = 4;
 const MAX_RING_DIAMETER = 84;
 const MIN_MEDIUM_WIDTH = 240;
 const MIN_LARGE_HEIGHT = 260;
+const MIN_SMALL_HEADLINE_HEIGHT = 150;
 /** The height that each layout needs apart from the rings. */
 const RESERVED_HEIGHTS = {small: 76, medium: 76, large: 200};
 const RING_LINE_COUNTS = {small: 0, medium: 1, large: 2} as const;
@@ -65,6 +66,14 @@ function TodayWidget({
   const dateLabel = (
     <Label text={dateText} fontSize={11} color={colors.muted} />
   );
+  const headline = (
+    <Label
+      isStrong
+      text={content.headline}
+      maxLines={layout === 'small' ? 2 : 1}
+      color={colors.primary}
+    />
+  );
   const titleChip = <TitleChip content={content} colors={colors} />;
   return (
     <FlexWidget
@@ -89,15 +98,10 @@ function TodayWidget({
             alignItems: 'center',
           }}>
           {titleChip}
-          <FlexWidget style={{width: 0, flex: 1, marginHorizontal: 8}}>
-            <Label
-              isStrong
-              text={content.headline}
-              maxLines={2}
-              color={colors.primary}
-            />
+          <FlexWidget style={{width: 0, flex: 1, marginLeft: 8}}>
+            {headline}
+            {dateLabel}
           </FlexWidget>
-          {dateLabel}
         </FlexWidget>
       )}
       <RingRow
@@ -106,7 +110,12 @@ function TodayWidget({
         lineCount={RING_LINE_COUNTS[layout]}
         colors={colors}
       />
-      {layout === 'small' && titleChip}
+      {layout === 'small' && (
+        <FlexWidget style={{flexGap: 4}}>
+          {titleChip}
+          {height >= MIN_SMALL_HEADLINE_HEIGHT && headline}
+        </FlexWidget>
+      )}
       {layout === 'large' && <DetailList content={content} colors={colors} />}
     </FlexWidget>
   );

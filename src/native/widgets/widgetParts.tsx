@@ -20,7 +20,7 @@ const TITLE_TONES = {
   rest: 'danger',
   none: 'accent',
 } as const;
-const SCORE_SIZE_RATIO = 0.34;
+const SCORE_SIZE_RATIO = 0.31;
 
 interface LabelProps extends TextWidgetStyle {
   text: string;

@@ -79,3 +79,13 @@ test('an edited pace range reaches the watch', async () => {
     targetRanges: [{sport: 'run', text: '5:25–6:00\u00A0/km'}],
   });
 });
+
+test('Settings has no watch row on a platform without a watch app', async () => {
+  const services = await createTestServices();
+  services.watch.isSupported = false;
+  await renderApp(services);
+  await pressButtons('App settings');
+  await screen.findByText('Notifications');
+
+  expect(screen.queryByText('Apple Watch')).toBeNull();
+});

@@ -12,7 +12,7 @@ const listDetailLabels = ({widgets}) =>
 
 test.each([
   ['lowRecovery', 'Rest', 'rest'],
-  ['threeNights', 'Learning 3/14', null],
+  ['threeNights', 'Learning', null],
   ['noHrv', 'No call', null],
   ['accessDenied', 'No access', null],
   [undefined, 'No data', null],
@@ -27,6 +27,12 @@ test.each([
     });
   },
 );
+
+test('a learning snapshot counts the nights', async () => {
+  const {services} = await openCompanionStore('threeNights');
+
+  expect(services.widgets.snapshot.content.headline).toBe('3/14 nights so far');
+});
 
 test('hidden ring scores leave the rings and their spoken label', async () => {
   const {store, services} = await openCompanionStore('lowRecovery');

@@ -96,5 +96,29 @@
       android:name="app.notifee.core.ForegroundService"
       android:foregroundServiceType="location"
       tools:replace="android:foregroundServiceType"/>
+
+    <receiver android:name=".widgets.SmallTodayWidget" android:exported="false" android:label="@string/widget_small">
+      <intent-filter>
+        <action android:name="android.appwidget.action.APPWIDGET_UPDATE"/>
+        <action android:name="app.wakemile.WIDGET_CLICK"/>
+      </intent-filter>
+      <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_small"/>
+    </receiver>
+
+    <receiver android:name=".widgets.MediumTodayWidget" android:exported="false" android:label="@string/widget_medium">
+      <intent-filter>
+        <action android:name="android.appwidget.action.APPWIDGET_UPDATE"/>
+        <action android:name="app.wakemile.WIDGET_CLICK"/>
+      </intent-filter>
+      <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_medium"/>
+    </receiver>
+
+    <receiver android:name=".widgets.LargeTodayWidget" android:exported="false" android:label="@string/widget_large">
+      <intent-filter>
+        <action android:name="android.appwidget.action.APPWIDGET_UPDATE"/>
+        <action android:name="app.wakemile.WIDGET_CLICK"/>
+      </intent-filter>
+      <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_large"/>
+    </receiver>
   </application>
 </manifest>
