@@ -94,9 +94,7 @@ test('a blank name is refused beside the field', async () => {
   fireEvent.changeText(screen.getByLabelText('Route name'), ' ');
   await pressButton('Save');
 
-  await waitFor(() =>
-    expect(screen.getByText('Give the route a name.')).toBeVisible(),
-  );
+  expect(screen.getByRole('alert')).toHaveTextContent('Give the route a name.');
 });
 
 test('deleting the last route returns to the empty list', async () => {
