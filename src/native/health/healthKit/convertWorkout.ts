@@ -14,6 +14,7 @@ import type {
 } from '../../../models/healthRecords';
 import type {Clock} from '../../../services/system';
 import {readMetadata} from './readMetadata';
+import {isLockError} from './withLockDetection';
 
 const SPORTS_BY_ACTIVITY: Partial<Record<WorkoutActivityType, Sport>> = {
   [WorkoutActivityType.running]: 'run',
@@ -71,6 +72,20 @@ function getTrack(routes: readonly WorkoutRoute[]): TrackPoint[] {
   return sortBy(points, point => point.timeMs);
 }
 
+/** A route that cannot be read must not stop the import, so its workout arrives without a track. */
+async function readRoutes(
+  workout: WorkoutProxyTyped,
+): Promise<readonly WorkoutRoute[]> {
+  try {
+    return await workout.getWorkoutRoutes();
+  } catch (error) {
+    if (isLockError(error)) {
+      throw error;
+    }
+    return [];
+  }
+}
+
 export async function convertWorkout(
   workout: WorkoutProxyTyped,
   clock: Clock,
@@ -83,7 +98,7 @@ export async function convertWorkout(
   const lapTimesMs = events
     .filter(event => event.type === WorkoutEventType.lap)
     .map(event => event.endDate.getTime());
-  const track = getTrack(await workout.getWorkoutRoutes());
+  const track = getTrack(await readRoutes(workout));
   // The library converts both the distance and the lap length to metres.
   return {
     ...readMetadata(workout, workout.startDate, clock),

@@ -241,6 +241,31 @@ describe('workouts', () => {
     ]);
   });
 
+  test('whose route is unreadable arrives without a track', async () => {
+    addHealthKitSamples(
+      {workouts},
+      {getWorkoutRoutes: () => Promise.reject(new Error('route is damaged'))},
+    );
+
+    expect(await readAllRecords(source, 'workouts')).toMatchObject([
+      {startMs: workouts[0].startMs, track: undefined},
+    ]);
+  });
+
+  test('whose route is locked fails the read, so that the next sync fetches it', async () => {
+    addHealthKitSamples(
+      {workouts},
+      {
+        getWorkoutRoutes: () =>
+          Promise.reject(new Error('Error Domain=com.apple.healthkit Code=6')),
+      },
+    );
+
+    await expect(readAllRecords(source, 'workouts')).rejects.toThrow(
+      HealthStoreInaccessibleError,
+    );
+  });
+
   describe('whose route is written later', () => {
     let routes;
     let cursor;

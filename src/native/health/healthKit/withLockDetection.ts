@@ -5,8 +5,12 @@ import type {RecordReader} from '../recordReader';
 /** `HKError.errorDatabaseInaccessible`. The library passes on only the description of an NSError. */
 const DATABASE_INACCESSIBLE_PATTERN = /Domain=com\.apple\.healthkit Code=6\b/;
 
+export function isLockError(error: unknown): boolean {
+  return DATABASE_INACCESSIBLE_PATTERN.test(String(error));
+}
+
 function translateError(error: unknown): never {
-  throw DATABASE_INACCESSIBLE_PATTERN.test(String(error))
+  throw isLockError(error)
     ? new HealthStoreInaccessibleError(
         'HealthKit is inaccessible while the phone is locked',
       )
