@@ -1,5 +1,5 @@
 import {warn as logWarning} from 'firebase-functions/logger';
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import {defineCallable, type Callable} from './defineCallable';
 import {openMapStore} from './mapStore/mapStore';
 import {listPois} from './poi/listPois';
@@ -31,7 +31,8 @@ export function createFunctions(
   dependencies: FunctionDependencies,
 ): Record<string, Callable> {
   // Opened by the first request that needs it, so that the other functions start without map data.
-  const getStore = once(() => openMapStore(dependencies.mapDataDirectory));
+  // Unlike `once`, `memoize` calls its function again after it has thrown.
+  const getStore = memoize(() => openMapStore(dependencies.mapDataDirectory));
   return {
     ...createRoutingCallables(getStore),
     searchPois: defineCallable('searchPois', LOOKUP_OPTIONS, request =>
