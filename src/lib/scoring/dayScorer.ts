@@ -85,7 +85,7 @@ export class DayScorer {
       recovery.restingHeartRate?.baseline.mean ??
       this.previous?.restingBaselineBpm ??
       null;
-    const {training, mainSport} = this.trainingScorer.scoreDay(
+    const training = this.trainingScorer.scoreDay(
       dayIndex,
       date,
       day?.workouts ?? [],
@@ -98,15 +98,24 @@ export class DayScorer {
       rollingEffort: training.rollingEffort,
       previousDayStress: this.previous?.stress ?? null,
     };
+    const trainingRecommendation = getRecommendation(inputs);
+    const isTrainingDay =
+      trainingRecommendation === 'easy' || trainingRecommendation === 'hard';
     const metrics: DailyMetrics = {
       date,
       night,
       naps: day?.naps ?? [],
       restingBaselineBpm,
       previousDayStress: inputs.previousDayStress,
-      trainingRecommendation: getRecommendation(inputs),
+      trainingRecommendation,
       trainingCapacity: getTrainingCapacity(inputs, training.strain ?? 0),
-      prescribedWorkout: prescribeWorkout(inputs, mainSport),
+      prescribedWorkout:
+        isTrainingDay && training.strain !== null
+          ? prescribeWorkout(
+              inputs,
+              this.trainingScorer.measureMainSport(dayIndex),
+            )
+          : null,
       ...sleep,
       ...recovery,
       ...training,

@@ -2,22 +2,38 @@ import {BASELINE_WINDOW_DAY_COUNT} from './constants';
 
 const INITIAL_CAPACITY = 64;
 
-function insertValue(sortedValues: number[], value: number): void {
-  let index = sortedValues.length;
-  for (; index > 0 && sortedValues[index - 1] > value; index--) {
-    sortedValues[index] = sortedValues[index - 1];
+/** A binary search. Lodash's checks the type of each element, which is slow on Hermes. */
+function findSortedIndex(
+  sortedValues: readonly number[],
+  value: number,
+): number {
+  let low = 0;
+  let high = sortedValues.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (sortedValues[middle] < value) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
-  sortedValues[index] = value;
+  return low;
 }
 
-/** `sortedValues` holds `value`, or is empty. */
-function removeValue(sortedValues: number[], value: number): void {
-  let carried = sortedValues.pop() ?? value;
-  for (let index = sortedValues.length - 1; carried !== value; index--) {
-    const next = sortedValues[index];
-    sortedValues[index] = carried;
-    carried = next;
+/** Shifts only the elements between the two values. `sortedValues` holds `oldValue`. */
+function replaceValue(
+  sortedValues: number[],
+  oldValue: number,
+  newValue: number,
+): void {
+  let index = findSortedIndex(sortedValues, oldValue);
+  for (; sortedValues[index + 1] < newValue; index++) {
+    sortedValues[index] = sortedValues[index + 1];
   }
+  for (; index > 0 && sortedValues[index - 1] > newValue; index--) {
+    sortedValues[index] = sortedValues[index - 1];
+  }
+  sortedValues[index] = newValue;
 }
 
 /**
@@ -78,11 +94,19 @@ export class RollingWindow {
   listSortedValues(dayIndex: number): readonly number[] {
     const {sortedValues, values} = this;
     const count = this.countValues(dayIndex);
-    while (this.sortedStartIndex < this.startIndex) {
-      removeValue(sortedValues, values[this.sortedStartIndex++]);
+    const endIndex = this.startIndex + count;
+    while (this.sortedStartIndex + sortedValues.length < endIndex) {
+      const value = values[this.sortedStartIndex + sortedValues.length];
+      if (this.sortedStartIndex < this.startIndex && sortedValues.length > 0) {
+        replaceValue(sortedValues, values[this.sortedStartIndex++], value);
+      } else {
+        sortedValues.push(Infinity);
+        replaceValue(sortedValues, Infinity, value);
+      }
     }
-    while (sortedValues.length < count) {
-      insertValue(sortedValues, values[this.startIndex + sortedValues.length]);
+    while (this.sortedStartIndex < this.startIndex) {
+      replaceValue(sortedValues, values[this.sortedStartIndex++], Infinity);
+      sortedValues.pop();
     }
     return sortedValues;
   }

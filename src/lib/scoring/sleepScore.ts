@@ -36,7 +36,7 @@ export type SleepMetrics = Pick<
 /** The offset in force at an instant near the scored day; null where it is unknown. */
 export type OffsetResolver = (timeMs: number) => number | null;
 
-export function getSleepScore({
+function getSleepScore({
   duration,
   continuity,
   timing,

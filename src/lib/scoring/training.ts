@@ -128,7 +128,7 @@ export class TrainingScorer {
     date: LocalDate,
     workouts: readonly DayWorkout[],
     restingBpm: number | null,
-  ): {training: TrainingMetrics; mainSport: MainSport | null} {
+  ): TrainingMetrics {
     const zones = this.getZones(dayIndex, date, restingBpm);
     workouts.forEach(workout =>
       this.addWorkout(dayIndex, date, workout, zones),
@@ -147,30 +147,43 @@ export class TrainingScorer {
         MIN_BASELINE_WORKOUT_COUNT - 1,
       );
       return {
-        training: {
-          zones,
-          strainWorkoutCount,
-          effort,
-          strain: null,
-          rollingEffort: null,
-        },
-        mainSport: null,
+        zones,
+        strainWorkoutCount,
+        effort,
+        strain: null,
+        rollingEffort: null,
       };
     }
-    const window = this.effortWorkouts.slice(-workoutCount);
     return {
-      training: {
-        zones,
-        strainWorkoutCount: workoutCount,
-        effort,
-        strain:
-          effort === 0
-            ? 0
-            : getStrain(effort, getMedian(listDailyEfforts(window))),
-        rollingEffort: this.compareRollingEffort(dayIndex),
-      },
-      mainSport: this.measureMainSport(window, dayIndex),
+      zones,
+      strainWorkoutCount: workoutCount,
+      effort,
+      strain:
+        effort === 0
+          ? 0
+          : getStrain(
+              effort,
+              getMedian(listDailyEfforts(this.listEffortWorkouts(dayIndex))),
+            ),
+      rollingEffort: this.compareRollingEffort(dayIndex),
     };
+  }
+
+  /** Follows `scoreDay` for the same day. Null until the sport has ten workouts. */
+  measureMainSport(dayIndex: number): MainSport | null {
+    const sport = findMainSport(this.listEffortWorkouts(dayIndex));
+    const durationsS = sport
+      ? this.durationsBySport[sport].listSortedValues(dayIndex)
+      : [];
+    return sport && durationsS.length >= MIN_BASELINE_WORKOUT_COUNT
+      ? {sport, medianDurationMin: getSortedMedian(durationsS) / 60}
+      : null;
+  }
+
+  private listEffortWorkouts(dayIndex: number): TrainingWorkout[] {
+    return this.effortWorkouts.slice(
+      this.effortWorkouts.length - this.workoutEfforts.countValues(dayIndex),
+    );
   }
 
   private getZones(
@@ -257,18 +270,5 @@ export class TrainingScorer {
           value: sums[sums.length - 1],
           baseline: createBaseline(sums, 1, DEVIATION_FLOORS.effort),
         };
-  }
-
-  private measureMainSport(
-    window: readonly TrainingWorkout[],
-    dayIndex: number,
-  ): MainSport | null {
-    const sport = findMainSport(window);
-    const durationsS = sport
-      ? this.durationsBySport[sport].listSortedValues(dayIndex)
-      : [];
-    return sport && durationsS.length >= MIN_BASELINE_WORKOUT_COUNT
-      ? {sport, medianDurationMin: getSortedMedian(durationsS) / 60}
-      : null;
   }
 }

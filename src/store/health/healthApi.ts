@@ -1,6 +1,5 @@
 import type {HistoryExtent} from '../../db/health/healthHistory';
 import type {DailyMetrics, DayDetail} from '../../models/dailyMetrics';
-import type {BloodPressureRecord} from '../../models/healthRecords';
 import type {DateRange, LocalDate} from '../../models/localDate';
 import type {
   PersonalBest,
@@ -42,15 +41,6 @@ export const healthApi = baseApi.injectEndpoints({
       queryFn: createQueryFn((_, {history}) => history.listPersonalBests()),
       providesTags: ['Health'],
     }),
-    listBloodPressureRecords: build.query<
-      BloodPressureRecord[],
-      DateRange | undefined
-    >({
-      queryFn: createQueryFn((range, {history}) =>
-        history.listBloodPressureRecords(range),
-      ),
-      providesTags: ['Health'],
-    }),
     listSleepSources: build.query<string[], void>({
       queryFn: createQueryFn((_, {history}) => history.listSleepSources()),
       providesTags: ['Health'],
@@ -65,6 +55,5 @@ export const {
   useListWorkoutSummariesQuery,
   useGetWorkoutDetailQuery,
   useListPersonalBestsQuery,
-  useListBloodPressureRecordsQuery,
   useListSleepSourcesQuery,
 } = healthApi;
