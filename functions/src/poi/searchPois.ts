@@ -1,10 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type {CallableRequest, CallableResult} from '../../../common/callables';
+import {getBounds} from '../../../common/geometry/bounds';
+import {padBounds} from '../../../common/geometry/boundsOperations';
 import {getDistanceM} from '../../../common/geometry/distance';
 import {getTileAt, getTileBounds} from '../../../common/geometry/tiles';
 import type {Position} from '../../../common/schemas/position';
 import type {MapStore} from '../mapStore/mapStore';
+import {requireRegions} from '../mapStore/requireRegions';
 import {
   SEARCH_ZOOMS,
   searchLayer,
@@ -20,6 +23,8 @@ const MAX_TOWN_TERM_COUNT = 3;
 const EDIT_DISTANCES = [0, 1, 2];
 /** A term needs this many more letters than edits; shorter terms would match almost anything. */
 const MIN_UNEDITED_LENGTH = 3;
+/** Exceeds the error of `biasPosition`, which the app rounds to a grid of about 5 km. */
+const COVERAGE_MARGIN_M = 5000;
 const TOWN_DISTANCE_FACTOR = 0.1;
 const NOTABLE_DISTANCE_FACTOR = 0.3;
 
@@ -149,5 +154,10 @@ export function searchPois(
       };
     }
   }
+  // Outside the map data, an empty result would wrongly suggest a misspelled query.
+  requireRegions(
+    store,
+    padBounds(getBounds([biasPosition]), COVERAGE_MARGIN_M),
+  );
   return {pois: []};
 }
