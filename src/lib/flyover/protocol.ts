@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import type {MapTileLayer} from '../../../common/schemas/mapTiles';
 import type {Position, TileCoordinate} from '../../../common/schemas/position';
 import type {ColorScheme} from '../../themes/palette';
@@ -32,9 +33,12 @@ export type FlyoverAppMessage =
   | {type: 'setRate'; rate: number}
   | {type: 'seek'; timeS: number};
 
-export type FlyoverPageMessage =
-  | {type: 'started'}
-  | {type: 'ready'}
-  | {type: 'failed'}
-  | {type: 'progress'; timeS: number; terrainElevationM: number | null}
-  | {type: 'ended'};
+export const flyoverPageMessageSchema = z.discriminatedUnion('type', [
+  z.object({type: z.enum(['started', 'ready', 'failed', 'ended'])}),
+  z.object({
+    type: z.literal('progress'),
+    timeS: z.number().nonnegative(),
+    terrainElevationM: z.number().nullable(),
+  }),
+]);
+export type FlyoverPageMessage = z.infer<typeof flyoverPageMessageSchema>;

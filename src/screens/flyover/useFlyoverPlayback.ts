@@ -2,16 +2,18 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {usePageChannel} from '../../hooks/usePageChannel';
-import type {
-  FlyoverAppMessage,
-  FlyoverPageMessage,
-  FlyoverScene,
-  FlyoverTile,
+import {
+  flyoverPageMessageSchema,
+  type FlyoverAppMessage,
+  type FlyoverScene,
+  type FlyoverTile,
 } from '../../lib/flyover/protocol';
 import {getFlyoverDurationS} from '../../lib/flyover/timeline';
 import type {WebViewProps} from '../../services/components';
 
 const PLAYBACK_SPEEDS = [1, 2, 4, 0.5];
+/** A page whose script does not run, or whose first view never settles, sends no `failed` message. */
+export const PAGE_LOAD_TIMEOUT_MS = 45_000;
 
 export interface FlyoverPlayback {
   webViewProps: Pick<WebViewProps, 'ref' | 'onMessage' | 'isScriptEnabled'>;
@@ -24,7 +26,7 @@ export interface FlyoverPlayback {
   togglePlaying(): void;
   cycleSpeed(): void;
   seek(timeS: number): void;
-  /** Holds the flight while a finger is on the slider. */
+  /** Pauses playback while the slider is dragged. */
   setIsScrubbing(isScrubbing: boolean): void;
 }
 
@@ -46,9 +48,10 @@ export function useFlyoverPlayback(
 
   const {webViewProps, sendMessage} = usePageChannel<
     FlyoverAppMessage,
-    FlyoverPageMessage
-  >(message => {
-    switch (message.type) {
+    unknown
+  >(data => {
+    const message = flyoverPageMessageSchema.safeParse(data).data;
+    switch (message?.type) {
       // Also arrives when the system has restarted the page, which then resumes at the same moment.
       case 'started':
         setStatus('loading');
@@ -67,6 +70,17 @@ export function useFlyoverPlayback(
         break;
     }
   });
+
+  useEffect(() => {
+    if (status !== 'loading') {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => setStatus('failed'),
+      PAGE_LOAD_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [status]);
 
   const rate = isPlaying && isFocused && !isScrubbing ? speed : 0;
   useEffect(() => {
