@@ -62,6 +62,62 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'workouts-first',
+    options: {days: 1},
+    async run(page, capture) {
+      await pressTab(page, 'Workouts');
+      await page.evaluate(() => {
+        const {services, store} = window.wakemile;
+        services.healthSource.deleteRecords('workouts', ['workout-0']);
+        store.dispatch({type: 'app/activated'});
+      });
+      await findText(page, 'No workouts yet');
+      await capture('empty');
+      await pressButton(page, 'About Workouts');
+      await capture('articles');
+      await pressButton(page, 'Close');
+      await page.evaluate(() => {
+        const {services, store} = window.wakemile;
+        const startMs = Date.parse('2027-01-12T07:30:00+01:00');
+        services.healthSource.addRecords({
+          workouts: [
+            {
+              id: 'consent',
+              source: 'com.strava',
+              sport: 'run',
+              startMs,
+              endMs: startMs + 1_800_000,
+              utcOffsetMin: 60,
+              distanceM: 5_400,
+              isTrackConsentRequired: true,
+            },
+          ],
+        });
+        store.dispatch({type: 'app/activated'});
+      });
+      await openWorkout(page, '2027-01-12');
+      await capture('route-consent');
+    },
+  },
+  {
+    name: 'workouts-imperial',
+    options: {locale: 'en-US', days: 30},
+    async run(page, capture) {
+      await pressTab(page, 'Workouts');
+      await findText(page, 'Last 7 days');
+      await capture('list');
+      for (const name of ['run', 'poolSwim'] as const) {
+        await openWorkout(page, WORKOUT_DATES[name]);
+        await capture(`detail-${name}`);
+        await page
+          .getByRole('button', {name: /^(Split|Length) 4,/})
+          .evaluate(row => row.scrollIntoView({block: 'center'}));
+        await capture(`splits-${name}`);
+        await goBack(page);
+      }
+    },
+  },
+  {
     name: 'workouts-long-history',
     options: {days: 500},
     async run(page, capture) {

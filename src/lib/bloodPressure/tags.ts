@@ -1,4 +1,3 @@
-import groupBy from 'lodash/groupBy';
 import {z} from 'zod';
 import type {BloodPressureRecord} from '../../models/healthRecords';
 
@@ -26,10 +25,15 @@ export function attachTags(
   records: readonly BloodPressureRecord[],
   readingTags: readonly ReadingTag[],
 ): BloodPressureReading[] {
-  const tagsByTimeMs = groupBy(readingTags, ({readingTimeMs}) => readingTimeMs);
+  const tagsByTimeMs = new Map<number, string[]>(
+    records.map(({timeMs}) => [timeMs, []]),
+  );
+  for (const {readingTimeMs, tag} of readingTags) {
+    tagsByTimeMs.get(readingTimeMs)?.push(tag);
+  }
   return records.map(record => ({
     ...record,
-    tags: (tagsByTimeMs[record.timeMs] ?? []).map(({tag}) => tag),
+    tags: tagsByTimeMs.get(record.timeMs) ?? [],
   }));
 }
 

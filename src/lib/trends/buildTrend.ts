@@ -56,7 +56,9 @@ function getBucketDayCount(dayCount: number): number {
 function averageSamples(
   samples: readonly TrendSample[],
 ): Pick<TrendBucket, 'value' | 'baselineRange'> {
-  const ranges = samples.flatMap(sample => sample.baselineRange ?? []);
+  const ranges = samples
+    .map(sample => sample.baselineRange)
+    .filter(range => range !== null);
   return {
     value: samples.length > 0 ? meanBy(samples, sample => sample.value) : null,
     baselineRange:

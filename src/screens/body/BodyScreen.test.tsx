@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createScenarioHealthSource} from '../../../dev/health/scenarios';
 import {
   createTestServices,
@@ -29,6 +29,31 @@ async function openSection(name, healthSource) {
   fireEvent.press(await screen.findByRole('tab', {name: 'Body'}));
   fireEvent.press(await screen.findByRole('tab', {name}));
 }
+
+test('a retry after a storage error enables the earlier days again', async () => {
+  const services = await createTestServices({
+    healthSource: new FakeHealthSource(createSteadyNights(LAST_WAKE_MS, 3)),
+  });
+  const store = await renderApp(services);
+  await act(() => store.dispatch(syncHealth()));
+  const prepare = jest
+    .spyOn(services.sqlDriver.databases.health, 'prepare')
+    .mockImplementation(() => {
+      throw new Error('SQLITE_IOERR');
+    });
+  fireEvent.press(await screen.findByRole('tab', {name: 'Body'}));
+  const retryButton = await screen.findByRole('button', {name: 'Try again'});
+  prepare.mockRestore();
+
+  fireEvent.press(retryButton);
+
+  expect(
+    await screen.findByRole('radio', {
+      name: 'Monday 11 January',
+      disabled: false,
+    }),
+  ).toBeOnTheScreen();
+});
 
 describe('sleep', () => {
   test('three nights show the learning count and no score', async () => {

@@ -4,10 +4,10 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {AppIcon} from '../../components/AppIcon';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {openExternalUrl} from '../../components/openExternalUrl';
 import {SectionFootnote} from '../../components/SectionTitle';
 import {StackScreen} from '../../components/StackScreen';
 import {Text} from '../../components/Text';
@@ -35,7 +35,7 @@ export function AboutScreen({
           icon={MapIcon}
           title={t('about.mapTitle')}
           subtitle={t('about.mapBody')}
-          onPress={() => Linking.openURL(OPENSTREETMAP_COPYRIGHT_URL)}
+          onPress={() => openExternalUrl(OPENSTREETMAP_COPYRIGHT_URL)}
         />
         <ListRow
           icon={Mountain}

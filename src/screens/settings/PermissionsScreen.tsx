@@ -49,8 +49,20 @@ function HealthAccessList(): ReactElement {
     state => state.healthSync.skippedRecordCount,
   );
 
+  const settingsButton = (
+    <Button
+      label={t('permissions.openStore', {store: storeName})}
+      onPress={openSettings}
+    />
+  );
+  // A failed read leaves `statuses` null, so the button does not wait for it.
   if (!statuses) {
-    return <SkeletonCard height={340} />;
+    return (
+      <>
+        <SkeletonCard height={340} />
+        {settingsButton}
+      </>
+    );
   }
   return (
     <>
@@ -79,10 +91,7 @@ function HealthAccessList(): ReactElement {
           {t('permissions.skipped', {count: skippedRecordCount})}
         </SectionFootnote>
       )}
-      <Button
-        label={t('permissions.openStore', {store: storeName})}
-        onPress={openSettings}
-      />
+      {settingsButton}
     </>
   );
 }

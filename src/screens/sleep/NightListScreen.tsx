@@ -14,6 +14,7 @@ import {SkeletonCard} from '../../components/states/Skeleton';
 import {StateCard} from '../../components/states/StateCard';
 import {Text} from '../../components/Text';
 import {useHealthAccess} from '../../hooks/useHealthAccess';
+import {useHealthRefetch} from '../../hooks/useHealthRefetch';
 import {useScreenInsets} from '../../hooks/useScreenInsets';
 import {formatDate} from '../../lib/format/formatDate';
 import {formatMinutes, toText} from '../../lib/format/quantity';
@@ -64,8 +65,8 @@ export function NightListScreen({
     data: days,
     error,
     isFetching,
-    refetch,
   } = useListDailyMetricsQuery(paging.range);
+  const refetchHealth = useHealthRefetch();
   const items = useMemo(() => createListItems(days ?? []), [days]);
   const hasStages = days?.some(day => day.night?.stageTotalsMin);
 
@@ -109,7 +110,7 @@ export function NightListScreen({
         />
       }>
       {error ? (
-        <ErrorState error={error} onRetry={refetch} />
+        <ErrorState error={error} onRetry={refetchHealth} />
       ) : (
         <FlashList
           data={items}

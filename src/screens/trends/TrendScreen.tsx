@@ -9,6 +9,7 @@ import {HealthAccessState} from '../../components/states/HealthAccessState';
 import {HiddenHistoryCard} from '../../components/states/LockedCard';
 import {Skeleton} from '../../components/states/Skeleton';
 import {StateCard} from '../../components/states/StateCard';
+import {useHealthRefetch} from '../../hooks/useHealthRefetch';
 import {getTrailingRange} from '../../lib/time/localDate';
 import {
   PERIOD_DAY_COUNTS,
@@ -46,11 +47,12 @@ export function TrendScreen({
           PERIOD_DAY_COUNTS[period],
         );
   // `data` keeps the previous trend on screen while the next one loads.
-  const {data: trend, error, refetch} = useGetTrendQuery({metricKey, range});
+  const {data: trend, error} = useGetTrendQuery({metricKey, range});
+  const refetchHealth = useHealthRefetch();
 
   function renderTrend(): ReactElement {
     if (error) {
-      return <ErrorState isCompact error={error} onRetry={refetch} />;
+      return <ErrorState isCompact error={error} onRetry={refetchHealth} />;
     }
     if (trend === undefined) {
       return <Skeleton height={320} />;
@@ -109,7 +111,7 @@ export function TrendScreen({
         />
         {renderTrend()}
       </Card>
-      {trend && <TrendStatistics trend={trend} />}
+      {trend && !error && <TrendStatistics trend={trend} />}
       {range.startDate <= limits.startDate && <HiddenHistoryCard />}
     </StackScreen>
   );

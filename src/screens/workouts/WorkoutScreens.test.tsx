@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   createTestServices,
   TEST_NOW_MS,
@@ -14,6 +14,7 @@ import {DAY_MS, HOUR_MS} from '../../lib/time/durations';
 import {navigationRef} from '../../navigation/navigationRef';
 import {syncHealth} from '../../store/health/syncHealth';
 import {getAppStore} from '../../store/openAppStore';
+import {updateSettings} from '../../store/settings/settingsSlice';
 
 // Jest has no layout, so FlashList would fit every row on screen. Its own jestSetup mocks the same
 // module, but also replaces FlashList with an export that this version lacks.
@@ -60,9 +61,10 @@ async function openDetail(
   workout,
   healthSource = new FakeHealthSource({workouts: [workout]}),
 ) {
-  await openWorkoutsTab(healthSource);
+  const store = await openWorkoutsTab(healthSource);
   fireEvent.press(await screen.findByTestId(/^workout-/));
   await screen.findByText('Recap film');
+  return store;
 }
 
 describe('list', () => {
@@ -144,6 +146,25 @@ describe('detail', () => {
     const {x, width} = (await screen.findByTestId('segment-highlight')).props;
     // The plot starts 34 points from the left and gives each kilometre 100.
     expect([Math.round(x), Math.round(width)]).toEqual([134, 100]);
+  });
+
+  test('with a maximum but no resting heart rate, effort names the missing input', async () => {
+    const run = createRun(1);
+    const heartRateSamples = [run.startMs, run.endMs].map(timeMs => ({
+      id: `sample-${timeMs}`,
+      source: run.source,
+      utcOffsetMin: run.utcOffsetMin,
+      timeMs,
+      bpm: 150,
+    }));
+    const store = await openDetail(
+      run,
+      new FakeHealthSource({workouts: [run], heartRateSamples}),
+    );
+    await act(() => store.dispatch(updateSettings({maximumHeartRateBpm: 190})));
+    expect(
+      await screen.findByText('Zones need a resting heart rate'),
+    ).toBeOnTheScreen();
   });
 
   test('a workout without GPS has no flyover', async () => {

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ErrorState} from '../../../components/states/ErrorState';
 import {SkeletonCard} from '../../../components/states/Skeleton';
 import {useAppSelector} from '../../../hooks/useAppStore';
+import {useHealthRefetch} from '../../../hooks/useHealthRefetch';
 import type {DateRange, LocalDate} from '../../../models/localDate';
 import {useListDailyMetricsQuery} from '../../../store/health/healthApi';
 import {SleepSection} from '../../sleep/SleepSection';
@@ -23,11 +24,10 @@ export function DailyContent({
   limits,
   onSelectDate,
 }: DailyContentProps): ReactElement {
-  const {
-    currentData: days,
-    error,
-    refetch,
-  } = useListDailyMetricsQuery(getStripInputRange(date, limits.endDate));
+  const {currentData: days, error} = useListDailyMetricsQuery(
+    getStripInputRange(date, limits.endDate),
+  );
+  const refetchHealth = useHealthRefetch();
   const isImporting = useAppSelector(
     state => state.healthSync.importProgress !== null,
   );
@@ -37,7 +37,7 @@ export function DailyContent({
 
   function renderSection(): ReactElement {
     if (error) {
-      return <ErrorState error={error} onRetry={refetch} />;
+      return <ErrorState error={error} onRetry={refetchHealth} />;
     }
     if (!days || (isImporting && days.length === 0)) {
       return (

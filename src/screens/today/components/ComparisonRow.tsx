@@ -39,18 +39,20 @@ export function ComparisonRow({
       metricKey={metricKey}
       hitSlop={0}
       aria-label={`${title} ${toText(quantity)}, ${baselineText}`}
-      className="min-h-11 flex-row items-center gap-1">
-      <View className="flex-[4]">
+      className="min-h-11 flex-row flex-wrap content-center items-center gap-x-1 py-1">
+      <View className="w-[6.25rem]">
         <Text variant="caption">{title}</Text>
         <Text variant="micro" tone="muted">
           {baselineText}
         </Text>
       </View>
-      <View className="flex-[5]">
-        <BaselineBar comparison={comparison} color={color} />
-      </View>
-      <View className="flex-[3] items-end">
-        <QuantityText variant="label" quantity={quantity} />
+      <View className="min-w-[8rem] flex-1 flex-row items-center gap-1">
+        <View className="flex-1">
+          <BaselineBar comparison={comparison} color={color} />
+        </View>
+        <View className="min-w-[3.75rem] items-end">
+          <QuantityText variant="label" quantity={quantity} />
+        </View>
       </View>
     </MetricLink>
   );

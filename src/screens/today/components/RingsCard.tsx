@@ -13,7 +13,7 @@ const RING_ICONS = {recovery: HeartPulse, sleepScore: Moon, strain: Flame};
 export function RingsCard({metrics}: {metrics: DailyMetrics}): ReactElement {
   const {t} = useTranslation('today');
   return (
-    <View className="flex-row rounded-card bg-card px-2 pb-2.5 pt-4">
+    <View className="flex-row flex-wrap justify-center gap-y-3 rounded-card bg-card px-2 pb-2.5 pt-4">
       {describeRings(t, metrics).map(ring => (
         <ScoreRing
           key={ring.metricKey}

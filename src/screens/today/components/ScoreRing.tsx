@@ -38,7 +38,7 @@ export function ScoreRing({
     ratio: (score ?? 0) / MAX_SCORE,
   };
   return (
-    <View className="flex-1 items-center gap-2">
+    <View className="min-w-[5.25rem] max-w-[50%] flex-1 items-center gap-2">
       <MetricLink
         metricKey={metricKey}
         hitSlop={0}
@@ -49,12 +49,10 @@ export function ScoreRing({
         delayLongPress={REVEAL_DELAY_MS}
         onLongPress={areScoresVisible ? undefined : () => setIsHeld(true)}
         onPressOut={() => setIsHeld(false)}
-        className="w-[88%] max-w-24">
+        className="w-[88%] max-w-[6rem]">
         <Ring progress={progress} colors={colors}>
           {areScoresVisible || isHeld || score === null ? (
-            <Text variant="title" maxFontSizeMultiplier={1.3}>
-              {scoreText}
-            </Text>
+            <Text variant="title">{scoreText}</Text>
           ) : (
             <Icon size={26} color={colors[0]} />
           )}
@@ -66,8 +64,7 @@ export function ScoreRing({
         className="min-h-11 w-full">
         <Text
           variant="label"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+
           className="text-center">
           {title}
         </Text>

@@ -8,6 +8,7 @@ import {Skeleton, SkeletonCard} from '../../../components/states/Skeleton';
 import {StateCard} from '../../../components/states/StateCard';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useHealthAccess} from '../../../hooks/useHealthAccess';
+import {useHealthRefetch} from '../../../hooks/useHealthRefetch';
 import type {LocalDate} from '../../../models/localDate';
 import {
   useListDailyMetricsQuery,
@@ -59,8 +60,8 @@ export function TodayContent({date}: {date: LocalDate}): ReactElement {
     currentData: metricsRows,
     error,
     isFetching,
-    refetch,
   } = useListDailyMetricsQuery(range);
+  const refetchHealth = useHealthRefetch();
   const {currentData: workouts = []} = useListWorkoutSummariesQuery(range);
   const syncStatus = useAppSelector(state => state.healthSync.status);
   const isStoreReadable = useAppSelector(
@@ -70,7 +71,7 @@ export function TodayContent({date}: {date: LocalDate}): ReactElement {
 
   if (!metrics) {
     if (error) {
-      return <ErrorState error={error} onRetry={refetch} />;
+      return <ErrorState error={error} onRetry={refetchHealth} />;
     }
     if (
       isStoreReadable &&

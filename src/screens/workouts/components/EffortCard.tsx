@@ -11,6 +11,7 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {StateCard} from '../../../components/states/StateCard';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {useAppSelector} from '../../../hooks/useAppStore';
 import {formatInteger} from '../../../lib/format/quantity';
 import {getBaselineRange} from '../../../lib/scoring/baseline';
 import {MIN_BASELINE_WORKOUT_COUNT} from '../../../lib/scoring/constants';
@@ -70,6 +71,9 @@ export function EffortCard({
 }: Pick<WorkoutDetail, 'summary' | 'zones' | 'effortBaseline'>): ReactElement {
   const {t} = useTranslation('workouts');
   const navigation = useNavigation();
+  const isMaximumSet = useAppSelector(
+    state => state.settings.maximumHeartRateBpm !== null,
+  );
   const {effort, zoneDurationsS, averageBpm, sport} = summary;
   const openHeartRateSettings = (): void =>
     navigation.navigate('HeartRateSettings');
@@ -83,6 +87,18 @@ export function EffortCard({
           tone="muted"
           title={t('effort.noHeartRateTitle')}
           body={t('effort.noHeartRateBody')}
+        />
+      </Card>
+    );
+  }
+  if (zones === null && isMaximumSet) {
+    return (
+      <Card>
+        <StateCard
+          isCompact
+          icon={Sprout}
+          title={t('effort.noRestingTitle')}
+          body={t('effort.noRestingBody')}
         />
       </Card>
     );

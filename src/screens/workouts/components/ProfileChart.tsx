@@ -2,6 +2,7 @@ import {scaleLinear} from 'd3-scale';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Rect} from 'react-native-svg';
+import {ChartLegend} from '../../../components/charts/ChartLegend';
 import {
   LineChart,
   type ChartScales,
@@ -68,20 +69,33 @@ export function ProfileChart({
   }
 
   return (
-    <LineChart
-      isFilled
-      height={CHART_HEIGHT}
-      points={series.points}
-      color={series.color}
-      xDomain={[0, endX]}
-      yDomain={series.yDomain}
-      xTicks={xTicks}
-      yTicks={series.yTicks}
-      accessibilityLabel={series.accessibilityLabel}
-      formatTooltip={({x, y}) =>
-        `${formatX(x)} · ${toText(series.formatValue(y ?? 0))}`
-      }
-      renderBackground={renderHighlight}
-    />
+    <>
+      <LineChart
+        isFilled
+        height={CHART_HEIGHT}
+        points={series.points}
+        color={series.color}
+        xDomain={[0, endX]}
+        yDomain={series.yDomain}
+        xTicks={xTicks}
+        yTicks={series.yTicks}
+        accessibilityLabel={series.accessibilityLabel}
+        formatTooltip={({x, y}) =>
+          `${formatX(x)} · ${toText(series.formatValue(y ?? 0))}`
+        }
+        renderBackground={renderHighlight}
+      />
+      <ChartLegend
+        items={[
+          {
+            label: t('chart.legend', {
+              name: series.name,
+              unit: series.formatValue(series.yDomain[1])[0].unit,
+            }),
+            color: series.color,
+          },
+        ]}
+      />
+    </>
   );
 }

@@ -19,7 +19,7 @@ import {useWorkoutFormatter} from '../workoutFormatter';
 import {SEGMENT_ROW_HEIGHT, SegmentHeader, SegmentRow} from './SegmentRow';
 
 /** The screen height that the header, the chart and the pager take. */
-const RESERVED_HEIGHT = 340;
+const RESERVED_HEIGHT = 370;
 const PAGE_SIZE_RANGE = {min: 5, max: 12};
 
 interface SegmentTableProps {
