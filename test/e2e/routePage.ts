@@ -23,6 +23,33 @@ export const DRAW_TAP_POINTS: ScreenPoint[] = [
   [290, 280],
 ];
 
+const MAX_WARM_UP_ATTEMPT_COUNT = 6;
+
+/** The emulator starts a function's process at its first request, which on a busy machine outlasts the app's timeout. */
+export async function warmUpSnapSegment(page: Page): Promise<void> {
+  const from = SYNTHETIC_REGION_CENTER;
+  const request = {
+    from,
+    to: {...from, lat: from.lat + 0.002},
+    sport: 'run' as const,
+  };
+  for (let attempt = 0; attempt < MAX_WARM_UP_ATTEMPT_COUNT; attempt++) {
+    const hasAnswered = await page.evaluate(
+      data =>
+        window.wakemile.services.functionsClient
+          .invoke('snapSegment', data)
+          .then(
+            () => true,
+            () => false,
+          ),
+      request,
+    );
+    if (hasAnswered) {
+      return;
+    }
+  }
+}
+
 export async function openDrawScreen(page: Page): Promise<void> {
   await pressTab(page, 'Map');
   await pressButton(page, /^Draw/);

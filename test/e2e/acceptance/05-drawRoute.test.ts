@@ -1,5 +1,10 @@
 import {pressButton, restartApp, pressTab} from '../previewPage';
-import {DRAW_TAP_POINTS, openDrawScreen, tapDrawingArea} from '../routePage';
+import {
+  DRAW_TAP_POINTS,
+  openDrawScreen,
+  tapDrawingArea,
+  warmUpSnapSegment,
+} from '../routePage';
 import {setUpPreview} from '../setUpPreview';
 
 const openApp = setUpPreview();
@@ -9,6 +14,7 @@ const getDistanceKm = async page =>
 
 test('the distance grows with each of four taps, and the draft is restored after leaving and after a restart', async () => {
   const page = await openApp({days: 3});
+  await warmUpSnapSegment(page);
   await openDrawScreen(page);
   const [start, ...waypoints] = DRAW_TAP_POINTS;
   await tapDrawingArea(page, start);

@@ -1,5 +1,10 @@
 import {findText, pressButton} from '../previewPage';
-import {DRAW_TAP_POINTS, openDrawScreen, tapDrawingArea} from '../routePage';
+import {
+  DRAW_TAP_POINTS,
+  openDrawScreen,
+  tapDrawingArea,
+  warmUpSnapSegment,
+} from '../routePage';
 import {setUpPreview} from '../setUpPreview';
 
 const openApp = setUpPreview();
@@ -20,6 +25,7 @@ const waitForRoute = (page, name) =>
 
 test('a free user saves one drawn route, and the second opens the upgrade sheet', async () => {
   const page = await openApp({days: 3, tier: 'free'});
+  await warmUpSnapSegment(page);
   await drawAndPressSave(page);
   await page.getByRole('dialog').getByRole('textbox').fill('Morning block');
   await page.getByRole('dialog').getByRole('button', {name: 'Save'}).click();
