@@ -15,13 +15,13 @@ const JOIN_RADIUS_M = 15;
 /** With elevation data for less of the distance, a figure would understate the climb. */
 const MIN_ELEVATION_COVERAGE_RATIO = 0.75;
 
-interface PlacedPath {
+interface OffsetPath {
   path: Path;
   /** The distance from the route's start to the path's start. */
   offsetM: number;
 }
 
-function placeSnappedPaths(legs: readonly DraftLeg[]): PlacedPath[] {
+function listSnappedPaths(legs: readonly DraftLeg[]): OffsetPath[] {
   let endM = 0;
   return legs.flatMap(({segment, lengthM}) => {
     endM += lengthM;
@@ -48,13 +48,13 @@ function offsetItems<Item extends {distanceFromStartM: number}>(
 
 function mergeManeuvers(
   geometricManeuvers: Maneuver[],
-  placedPaths: PlacedPath[],
+  offsetPaths: OffsetPath[],
 ): Maneuver[] {
-  const streetManeuvers = placedPaths.flatMap(({path, offsetM}) =>
+  const streetManeuvers = offsetPaths.flatMap(({path, offsetM}) =>
     offsetItems(path.maneuvers, offsetM),
   );
   const isCovered = ({distanceFromStartM: distanceM}: Maneuver): boolean =>
-    placedPaths.some(
+    offsetPaths.some(
       ({path, offsetM}) =>
         distanceM > offsetM + JOIN_RADIUS_M &&
         distanceM < offsetM + path.distanceM - JOIN_RADIUS_M,
@@ -73,14 +73,14 @@ function mergeManeuvers(
 }
 
 /** The paths that have elevation data, or none if they cover too little of the route. */
-function listPathsWithElevation(legs: readonly DraftLeg[]): PlacedPath[] {
+function listPathsWithElevation(legs: readonly DraftLeg[]): OffsetPath[] {
   const hasElevation = (path: Path): boolean => path.elevationProfileM !== null;
   const coveredLegs = legs.filter(
     ({segment}) => segment.type === 'snapped' && hasElevation(segment.path),
   );
   return getLegsLengthM(coveredLegs) >=
     MIN_ELEVATION_COVERAGE_RATIO * getLegsLengthM(legs)
-    ? placeSnappedPaths(legs).filter(({path}) => hasElevation(path))
+    ? listSnappedPaths(legs).filter(({path}) => hasElevation(path))
     : [];
 }
 
@@ -125,15 +125,15 @@ export function getLegsElevationGainM(
 export function createDrawnPath(legs: readonly DraftLeg[]): RoutePath {
   const positions = joinLegPositions(legs);
   const distanceM = getLegsLengthM(legs);
-  const placedPaths = placeSnappedPaths(legs);
-  const isFullySnapped = placedPaths.length === legs.length;
+  const offsetPaths = listSnappedPaths(legs);
+  const isFullySnapped = offsetPaths.length === legs.length;
   const getSurfaceRatio = (
     key: 'offRoadRatio' | 'cyclewayRatio',
   ): number | null =>
     isFullySnapped
       ? Math.min(
           1,
-          sumBy(placedPaths, ({path}) => path[key] * path.distanceM) /
+          sumBy(offsetPaths, ({path}) => path[key] * path.distanceM) /
             distanceM,
         )
       : null;
@@ -145,9 +145,9 @@ export function createDrawnPath(legs: readonly DraftLeg[]): RoutePath {
     elevationProfileM: mergeElevationProfiles(legs),
     offRoadRatio: getSurfaceRatio('offRoadRatio'),
     cyclewayRatio: getSurfaceRatio('cyclewayRatio'),
-    maneuvers: mergeManeuvers(detectManeuvers(positions), placedPaths),
+    maneuvers: mergeManeuvers(detectManeuvers(positions), offsetPaths),
     pois: uniqBy(
-      placedPaths.flatMap(({path, offsetM}) => offsetItems(path.pois, offsetM)),
+      offsetPaths.flatMap(({path, offsetM}) => offsetItems(path.pois, offsetM)),
       'id',
     ),
   };

@@ -9,7 +9,7 @@ import {pathSchema, routeSportSchema} from '../../../common/schemas/routing';
 /** The ends of a draft count as joined within this distance. */
 const CLOSED_DRAFT_GAP_M = 5;
 
-export const snapFailureSchema = z.enum([
+const snapFailureSchema = z.enum([
   'offline',
   'outOfRange',
   'notFound',
@@ -58,7 +58,7 @@ export function isDraftClosed(draft: RouteDraft): boolean {
   );
 }
 
-export function getSegmentPositions(segment: DraftSegment): Position[] {
+function getSegmentPositions(segment: DraftSegment): Position[] {
   switch (segment.type) {
     case 'snapped':
       return decodePolyline(segment.path.polyline);
@@ -69,7 +69,7 @@ export function getSegmentPositions(segment: DraftSegment): Position[] {
   }
 }
 
-/** A segment placed on the draft's line. */
+/** A segment with its part of the draft's line. */
 export interface DraftLeg {
   segment: DraftSegment;
   /** Begins at the end of the previous leg, so that the legs form one line. */

@@ -35,7 +35,7 @@ function hasUsableGeometry({
 }
 
 /** The part of a JSON export that only the app holds. The export writes it first. */
-export const backupSchema = z.object({
+const backupSchema = z.object({
   format: z.literal(EXPORT_FORMAT_NAME),
   version: z.literal(EXPORT_FORMAT_VERSION),
   settings: settingsSchema.omit({isOnboardingComplete: true}),

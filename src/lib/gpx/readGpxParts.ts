@@ -110,7 +110,9 @@ export async function parseGpxParts(
 }
 
 /** Refuses an oversized file before reading it. */
-export async function readGpxParts(file: PickedFile): Promise<GpxPart[]> {
+export async function readGpxParts(
+  file: Pick<PickedFile, 'name' | 'sizeBytes' | 'readBytes'>,
+): Promise<GpxPart[]> {
   if (file.sizeBytes > MAX_GPX_FILE_SIZE_BYTES) {
     throw new GpxError(
       'tooLarge',

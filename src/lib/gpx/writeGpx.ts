@@ -4,11 +4,11 @@ import type {Position} from '../../../common/schemas/position';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
-export const GPX_HEADER =
+const GPX_HEADER =
   '<?xml version="1.0" encoding="UTF-8"?>\n' +
   '<gpx version="1.1" creator="Wakemile" xmlns="http://www.topografix.com/GPX/1/1"' +
   ' xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">\n';
-export const GPX_FOOTER = '</gpx>\n';
+const GPX_FOOTER = '</gpx>\n';
 
 const POINTS_PER_CHUNK = 500;
 /** Everything outside the Char production of XML 1.0; no escape exists for these. */
@@ -50,8 +50,7 @@ function formatPoint({
   return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">${elevation}${time}${heartRate}</trkpt>\n`;
 }
 
-/** One `trk` element. A caller that loads tracks one at a time writes these between `GPX_HEADER` and `GPX_FOOTER`. */
-export function* generateTrackChunks({
+function* generateTrackChunks({
   name,
   type,
   points,

@@ -104,7 +104,7 @@ export function getSegmentIndexAt(
 
 /**
  * The distance along the path at which it first leaves the surroundings of the point at `distanceM`.
- * Where a recording's author milled about, this lies hundreds of metres ahead, which nobody retraces.
+ * Where a recording has a cluster of near-stationary points, this lies hundreds of metres ahead, which nobody retraces.
  */
 export function getClusterEndM(path: GuidancePath, distanceM: number): number {
   const firstVertex = getSegmentIndexAt(path, distanceM);

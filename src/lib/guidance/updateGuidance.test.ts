@@ -253,7 +253,7 @@ describe('leaving the planned order', () => {
   });
 });
 
-describe('a recording whose author milled about', () => {
+describe('a recording with clusters of near-stationary points', () => {
   const createCluster = eastM =>
     repeat(6, [
       [eastM, 20],

@@ -115,7 +115,7 @@ function hasArrived(
   if (path.lengthM - distanceAlongM <= arrivalDistanceM) {
     return true;
   }
-  // A recording often ends with its author milling about the finish.
+  // A recording often ends with a cluster of near-stationary points.
   return (
     distanceAlongM > path.lengthM / 2 &&
     getDistanceM(fix, path.positions[path.positions.length - 1]) <=
