@@ -107,7 +107,7 @@ export function RadioRow({
         {...props}
         trailing={
           <View
-            className={`h-6 w-6 items-center justify-center rounded-full ${isSelected ? 'bg-accent-fill' : 'border-2 border-track'}`}>
+            className={`h-6 w-6 items-center justify-center rounded-full ${isSelected ? 'bg-accent-fill' : 'border-2 border-muted'}`}>
             {isSelected && (
               <Check size={14} strokeWidth={3} color={colors.onAccent} />
             )}

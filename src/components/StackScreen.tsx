@@ -34,7 +34,7 @@ export function ScreenHeader({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -9,6 +9,9 @@ import {useScreenInsets} from '../hooks/useScreenInsets';
 import {Backdrop} from './Backdrop';
 import {Text} from './Text';
 
+/** Keeps a one-word title whole beside two buttons on the narrowest phone. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface TabScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   title: string;
   subtitle?: string;
@@ -33,7 +36,10 @@ export function TabScreen({
   const header = (
     <View className="flex-row items-center gap-2 pl-2 pr-1 pt-1">
       <View className="flex-1">
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Text>
         {subtitle !== undefined && <Text>{subtitle}</Text>}

@@ -1,4 +1,5 @@
 import {getRecoveryLevel} from '../lib/today/scoreLevels';
+import type {Sport} from '../models/healthRecords';
 
 export type GradientColors = [string, string];
 
@@ -31,6 +32,14 @@ export const ZONE_COLORS = [
 
 export const HEART_RATE_COLOR = '#F0475B';
 export const ROUTE_COLOR = '#0091FF';
+
+export const SPORT_COLORS: Record<Sport, string> = {
+  run: ROUTE_COLOR,
+  walk: '#12A87B',
+  ride: '#EE7219',
+  swim: '#12A5BD',
+  other: '#8672FF',
+};
 
 const RECOVERY_GRADIENTS = {
   low: DATA_GRADIENTS.lowRecovery,

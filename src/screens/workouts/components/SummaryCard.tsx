@@ -18,7 +18,7 @@ import {usePremiumGate} from '../../../hooks/usePremiumGate';
 import {FREE_FLYOVER_DAY_COUNT} from '../../../lib/entitlement/featureAccess';
 import type {PersonalBest, WorkoutSummary} from '../../../models/workout';
 import {selectIsFlyoverUnlocked} from '../../../store/flyover/flyoverSelectors';
-import {SPORT_COLORS} from '../sportColors';
+import {SPORT_COLORS} from '../../../themes/dataColors';
 import {useWorkoutFormatter} from '../workoutFormatter';
 import {StatisticRow} from './StatisticRow';
 import {WorkoutMap} from './WorkoutMap';
@@ -91,6 +91,7 @@ export function SummaryCard({
           variant="display"
           metricKey={mainStatistic.metricKey}
           quantity={mainStatistic.quantity}
+          label={summary.distanceM === null ? mainStatistic.label : undefined}
         />
         {bests.length > 0 ? (
           <Chip

@@ -21,9 +21,8 @@ import {listWeeklyTotals} from '../../../lib/workouts/workoutList';
 import type {Sport} from '../../../models/healthRecords';
 import type {WorkoutSummary} from '../../../models/workout';
 import {selectToday} from '../../../store/clock/clockSlice';
-import {ROUTE_COLOR} from '../../../themes/dataColors';
+import {ROUTE_COLOR, SPORT_COLORS} from '../../../themes/dataColors';
 import {useTheme} from '../../../themes/ThemeProvider';
-import {SPORT_COLORS} from '../sportColors';
 import {useWorkoutFormatter, type WorkoutStatistic} from '../workoutFormatter';
 import {StatisticRow} from './StatisticRow';
 

@@ -10,8 +10,8 @@ import {SPORT_ICONS} from '../../../constants/sportIcons';
 import {formatDate} from '../../../lib/format/formatDate';
 import {toText} from '../../../lib/format/quantity';
 import type {WorkoutSummary} from '../../../models/workout';
+import {SPORT_COLORS} from '../../../themes/dataColors';
 import {useTheme} from '../../../themes/ThemeProvider';
-import {SPORT_COLORS} from '../sportColors';
 import {useWorkoutFormatter} from '../workoutFormatter';
 
 const THUMBNAIL_SIZE = 52;
