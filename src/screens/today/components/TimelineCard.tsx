@@ -131,15 +131,17 @@ export function TimelineCard({
               : t('timeline.noNight')}
           </Text>
         </MetricLink>
-        <MetricLink metricKey="bedtime">
-          <Text variant="caption" tone="muted">
-            {bedtimeMs === null
-              ? t('timeline.bedtimeLearning')
-              : t('timeline.bedtime', {
-                  time: formatTime(bedtimeMs, utcOffsetMin),
-                })}
-          </Text>
-        </MetricLink>
+        {metrics.sleepNightCount > 0 && (
+          <MetricLink metricKey="bedtime">
+            <Text variant="caption" tone="muted">
+              {bedtimeMs === null
+                ? t('timeline.bedtimeLearning')
+                : t('timeline.bedtime', {
+                    time: formatTime(bedtimeMs, utcOffsetMin),
+                  })}
+            </Text>
+          </MetricLink>
+        )}
       </View>
       {workouts.length + naps.length > 0 && (
         <View className="-my-2 flex-row flex-wrap items-center gap-x-2">
