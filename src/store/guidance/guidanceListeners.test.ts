@@ -14,9 +14,6 @@ import {MAX_RESUME_DELAY_MS} from './guidancePersistence';
 import {selectGuidanceDisplay} from './guidanceSelectors';
 import {guidanceEnded, guidanceStarted} from './guidanceSlice';
 
-// Activation also syncs health data, which these tests do not concern.
-jest.mock('../health/healthListeners');
-
 let services;
 let store;
 
