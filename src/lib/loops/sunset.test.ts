@@ -8,6 +8,8 @@ import {MINUTE_MS} from '../time/durations';
 import {findViewpoint, planSunset} from './sunset';
 
 const TROMSO = {lat: 69.65, lon: 18.96};
+const HELSINKI = {position: {lat: 60.17, lon: 24.94}, utcOffsetMin: 180};
+const REYKJAVIK = {position: {lat: 64.15, lon: -21.94}, utcOffsetMin: 0};
 
 function createViewpoint(distanceFromStartM, overrides = {}) {
   return {
@@ -16,10 +18,15 @@ function createViewpoint(distanceFromStartM, overrides = {}) {
   };
 }
 
-/** A 6 km run at 5:00 a kilometre, an hour ahead of UTC. */
+/** A 6 km run at 5:00 a kilometre, by default an hour ahead of UTC. */
 function plan(
   nowIso,
-  {position = TEST_ORIGIN, viewpointM = 3000, ...pathOverrides} = {},
+  {
+    position = TEST_ORIGIN,
+    utcOffsetMin = 60,
+    viewpointM = 3000,
+    ...pathOverrides
+  } = {},
 ) {
   const path = createTestPath(createRectangle(2000, 1000), {
     distanceM: 6000,
@@ -31,7 +38,7 @@ function plan(
     sport: 'run',
     flatSpeedMps: 10 / 3,
     nowMs: Date.parse(nowIso),
-    utcOffsetMin: 60,
+    utcOffsetMin,
   });
 }
 
@@ -80,6 +87,31 @@ test.each([
   ['2027-12-21T12:00:00Z', 'sunAlwaysDown'],
 ])('in Tromsø at %s the status is %s', (nowIso, status) => {
   expect(plan(nowIso, {position: TROMSO})).toEqual({status});
+});
+
+test('the previous night’s dusk, after midnight, is not taken for tonight’s', () => {
+  expect(plan('2027-06-21T12:00:00+03:00', HELSINKI).isReturnAfterDark).toBe(
+    false,
+  );
+});
+
+test('a departure before midnight is today, also for a sunset after midnight', () => {
+  expect(plan('2027-06-21T12:00:00Z', REYKJAVIK).isTomorrow).toBe(false);
+});
+
+test('a departure that has passed is not offered for a sunset after midnight', () => {
+  const nowIso = '2027-06-21T23:55:00Z';
+
+  expect(plan(nowIso, REYKJAVIK).departureMs).toBeGreaterThan(
+    Date.parse(nowIso),
+  );
+});
+
+test('a date whose sunset moves past midnight has a schedule', () => {
+  expect(
+    plan('2027-05-17T12:00:00+02:00', {position: TROMSO, utcOffsetMin: 120})
+      .status,
+  ).toBe('scheduled');
 });
 
 test('a path without a viewpoint has no plan', () => {

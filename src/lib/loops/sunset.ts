@@ -1,13 +1,17 @@
 import maxBy from 'lodash/maxBy';
+import times from 'lodash/times';
 import {getTimes} from 'suncalc';
 import {getCumulativeGainsM} from '../../../common/geometry/elevation';
 import type {RouteSport} from '../../../common/schemas/routing';
 import type {RoutePath} from '../../models/route';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '../time/durations';
+import {getLocalDayIndex} from '../time/localDate';
 import {predictDurationS} from './routeDuration';
 
 /** The user reaches the viewpoint this long before sunset. */
 export const SUNSET_LEAD_MIN = 10;
+/** `getTimes` returns the events of one local date, and at high latitudes an evening's sunset or dusk follows midnight. */
+const SEARCHED_DATE_COUNT = 3;
 
 export type RoutePoi = RoutePath['pois'][number];
 
@@ -17,6 +21,7 @@ export interface SunsetSchedule {
   sunsetMs: number;
   departureMs: number;
   returnMs: number;
+  /** Refers to the local date of the departure. */
   isTomorrow: boolean;
   /** True when the return is after the end of civil twilight. */
   isReturnAfterDark: boolean;
@@ -67,7 +72,7 @@ function getElevationGainBeforeM(
   );
 }
 
-/** Plans for today's sunset, or tomorrow's if today's departure has passed. Null if the path has no viewpoint. */
+/** Plans the next sunset whose departure is still ahead, today or tomorrow. Null if the path has no viewpoint. */
 export function planSunset({
   path,
   sport,
@@ -88,33 +93,40 @@ export function planSunset({
   const totalMs = predictDurationS(sport, path, flatSpeedMps) * SECOND_MS;
   const {lat, lon} = viewpoint.position;
 
-  const planDay = (isTomorrow: boolean): SunsetPlan => {
-    const {sunset, dusk, alwaysDown} = getTimes(
-      new Date(isTomorrow ? nowMs + DAY_MS : nowMs),
-      lat,
-      lon,
-      0,
-      utcOffsetMin,
-    );
-    if (!sunset) {
-      return {status: alwaysDown ? 'sunAlwaysDown' : 'sunAlwaysUp'};
-    }
-    const sunsetMs = sunset.getTime();
-    // The user stays until the sun has set, and then completes the loop.
-    const returnMs = sunsetMs + totalMs - approachMs;
-    return {
-      status: 'scheduled',
-      viewpoint,
-      sunsetMs,
-      departureMs: sunsetMs - SUNSET_LEAD_MIN * MINUTE_MS - approachMs,
-      returnMs,
-      isTomorrow,
-      isReturnAfterDark: dusk !== null && returnMs > dusk.getTime(),
-    };
-  };
+  const sunTimesByDate = times(SEARCHED_DATE_COUNT, dayOffset =>
+    getTimes(new Date(nowMs + dayOffset * DAY_MS), lat, lon, 0, utcOffsetMin),
+  );
+  const sunsetsMs = sunTimesByDate.flatMap(
+    ({sunset}) => sunset?.getTime() ?? [],
+  );
+  const dusksMs = sunTimesByDate.flatMap(({dusk}) => dusk?.getTime() ?? []);
+  const leadMs = SUNSET_LEAD_MIN * MINUTE_MS + approachMs;
+  const getDayOffset = (timeMs: number): number =>
+    getLocalDayIndex(timeMs, utcOffsetMin) -
+    getLocalDayIndex(nowMs, utcOffsetMin);
 
-  const todayPlan = planDay(false);
-  return todayPlan.status === 'scheduled' && todayPlan.departureMs < nowMs
-    ? planDay(true)
-    : todayPlan;
+  const sunsetMs = sunsetsMs.find(
+    timeMs => timeMs - leadMs >= nowMs && getDayOffset(timeMs - leadMs) <= 1,
+  );
+  if (sunsetMs === undefined) {
+    return {
+      status: sunTimesByDate.some(({alwaysDown}) => alwaysDown)
+        ? 'sunAlwaysDown'
+        : 'sunAlwaysUp',
+    };
+  }
+  const departureMs = sunsetMs - leadMs;
+  // The user stays until the sun has set, and then completes the loop.
+  const returnMs = sunsetMs + totalMs - approachMs;
+  return {
+    status: 'scheduled',
+    viewpoint,
+    sunsetMs,
+    departureMs,
+    returnMs,
+    isTomorrow: getDayOffset(departureMs) === 1,
+    isReturnAfterDark: dusksMs.some(
+      duskMs => duskMs > sunsetMs && duskMs < returnMs,
+    ),
+  };
 }
