@@ -144,6 +144,16 @@ test('ground ratios are shares of the distance', () => {
   });
 });
 
+test.each([
+  ['run', {offRoadRatio: 1, cyclewayRatio: 0}],
+  ['ride', {offRoadRatio: 0, cyclewayRatio: 1}],
+])('on a %s, an unpaved cycleway counts once: %j', (sport, expectedRatios) => {
+  const map = buildMap({
+    ways: {ABCD: {highway: 'cycleway', surface: 'gravel'}},
+  });
+  expect(snapLetters(map, 'A', 'D', sport)).toMatchObject(expectedRatios);
+});
+
 describe('elevation', () => {
   const getValleyElevationM = eastM => (eastM > 100 && eastM < 800 ? 0 : 50);
 

@@ -5,7 +5,7 @@ import type {Path} from '../../../../common/schemas/routing';
 import {getArcPoints} from '../graph/arcPoints';
 import {EdgeFlag, isOffRoad} from '../graph/edgeFlags';
 import type {EdgePoint} from '../graph/edgePoints';
-import {getArcsLengthM, getEdge, type RoadGraph} from '../graph/roadGraph';
+import {getEdge, type RoadGraph} from '../graph/roadGraph';
 import {createElevationSummary} from './elevationSummary';
 import {listManeuvers} from './listManeuvers';
 import type {PoiIndex} from './poiIndex';
@@ -17,20 +17,24 @@ export interface PathOutline {
   arcs: readonly number[];
 }
 
+/** The two lengths are disjoint: an unpaved cycleway counts as a cycleway on a ride, and as off-road on foot. */
 export function getGroundLengthsM(
   graph: RoadGraph,
   arcs: readonly number[],
 ): {offRoadM: number; cyclewayM: number} {
-  return {
-    offRoadM: getArcsLengthM(
-      graph,
-      arcs.filter(arc => isOffRoad(graph.edgeFlags[getEdge(arc)])),
-    ),
-    cyclewayM: getArcsLengthM(
-      graph,
-      arcs.filter(arc => graph.edgeFlags[getEdge(arc)] & EdgeFlag.cycleway),
-    ),
-  };
+  const lengths = {offRoadM: 0, cyclewayM: 0};
+  for (const edge of arcs.map(getEdge)) {
+    const flags = graph.edgeFlags[edge];
+    if (
+      flags & EdgeFlag.cycleway &&
+      (graph.sport === 'ride' || !isOffRoad(flags))
+    ) {
+      lengths.cyclewayM += graph.edgeLengthsM[edge];
+    } else if (isOffRoad(flags)) {
+      lengths.offRoadM += graph.edgeLengthsM[edge];
+    }
+  }
+  return lengths;
 }
 
 /** Turns the result of a search into the shape that the callables return. */
