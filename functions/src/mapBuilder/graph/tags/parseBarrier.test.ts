@@ -4,6 +4,7 @@ import {parseBarrier} from './parseBarrier';
 test.each([
   {barrier: 'bollard'},
   {barrier: 'gate'},
+  {barrier: 'kissing_gate', bicycle: 'yes'},
   {barrier: 'fence', access: 'yes'},
   {highway: 'crossing'},
 ])('%j blocks nothing', tags => {
@@ -12,6 +13,7 @@ test.each([
 
 test.each([
   {barrier: 'stile'},
+  {barrier: 'stile', access: 'yes'},
   {barrier: 'gate', access: 'private', foot: 'yes'},
   {highway: 'elevator'},
 ])('%j blocks bicycles only', tags => {

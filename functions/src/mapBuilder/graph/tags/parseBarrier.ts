@@ -27,8 +27,10 @@ export function parseBarrier(tags: OsmTags): number {
   }
   const isClosed = SOLID_BARRIERS.has(tags.barrier) || tags.locked === 'yes';
   const allowsFoot = getFootPermission(tags) ?? !isClosed;
+  // `access` states a legal right; only `bicycle` states that a bicycle fits through.
+  const isTooNarrow =
+    FOOT_ONLY_BARRIERS.has(tags.barrier) && tags.bicycle === undefined;
   const allowsBicycle =
-    getBicyclePermission(tags) ??
-    !(isClosed || FOOT_ONLY_BARRIERS.has(tags.barrier));
+    !isTooNarrow && (getBicyclePermission(tags) ?? !isClosed);
   return (allowsFoot ? 0 : EdgeFlag.foot) | (allowsBicycle ? 0 : BICYCLE_FLAGS);
 }
