@@ -68,4 +68,20 @@ test('three_devices.json renders on every health screen', async () => {
     .click();
   await page.getByRole('button', {name: 'Back'}).waitFor();
   await expectScreen(page, 'Time');
+  await pressButton(page, 'Recap film');
+  await page.getByRole('button', {name: 'Play again'}).waitFor();
+  await expectScreen(page, 'Share film');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Personal bests');
+  await expectScreen(page, /^(Longest|No bests yet)$/);
+  await pressButton(page, /^Back$/);
+
+  await pressTab(page, 'Today');
+  await pressButton(page, 'App settings');
+  await pressButton(page, 'Sleep source');
+  await expectScreen(page, 'Withings');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Maximum heart rate');
+  await expectScreen(page, 'Your maximum, in bpm');
 });
