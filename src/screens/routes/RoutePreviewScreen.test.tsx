@@ -135,6 +135,18 @@ test('a sunset reminder is scheduled, and its route is saved', async () => {
   expect(body).toContain('Lookout');
 });
 
+test('a reminder is still set when the preview opens again', async () => {
+  await openSavedRoute();
+  await pressButton(/^Remind me/);
+  await screen.findByRole('button', {name: /^Cancel the/});
+  await pressButton('Back');
+  await pressButton(/^River loop/);
+
+  expect(
+    await screen.findByRole('button', {name: /^Cancel the/}),
+  ).toBeVisible();
+});
+
 test('a reminder can be cancelled', async () => {
   openUnsavedRoute();
   await pressButton(/^Remind me/);

@@ -7,6 +7,7 @@ import {useServices} from '../../services/ServicesContext';
 import {
   cancelSunsetReminder,
   scheduleSunsetReminder,
+  useGetReminderDepartureMsQuery,
 } from '../../store/loops/sunsetReminder';
 
 interface SunsetReminder {
@@ -23,16 +24,13 @@ export function useSunsetReminder(
   const {t} = useTranslation('routes');
   const dispatch = useAppDispatch();
   const {permissions} = useServices();
-  const [scheduledDepartureMs, setScheduledDepartureMs] = useState<
-    number | null
-  >(null);
+  const {data: scheduledDepartureMs} = useGetReminderDepartureMsQuery();
   const [isDenied, setIsDenied] = useState(false);
 
   async function scheduleReminder(): Promise<void> {
     const result = await dispatch(scheduleSunsetReminder(text, departureMs));
     setIsDenied(result === 'denied');
     if (result === 'scheduled') {
-      setScheduledDepartureMs(departureMs);
       onScheduled();
     } else if (result === 'failed') {
       showToast('error', t('sunset.reminderFailed'));
@@ -40,9 +38,7 @@ export function useSunsetReminder(
   }
 
   async function cancelReminder(): Promise<void> {
-    if (await dispatch(cancelSunsetReminder())) {
-      setScheduledDepartureMs(null);
-    } else {
+    if (!(await dispatch(cancelSunsetReminder()))) {
       showToast('error', t('sunset.reminderFailed'));
     }
   }
