@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 import {
   createPositions,
   createRectangle,
@@ -123,6 +124,45 @@ test('a loop can start from a searched place', async () => {
     }),
   );
 });
+
+test('a slow search does not show the results of the previous query', async () => {
+  await openMapTab(await createMapServices(invoke));
+  const searchField = await screen.findByLabelText('Search places');
+  fireEvent.changeText(searchField, 'cas');
+  await screen.findByText('Castle');
+  invoke.mockReturnValue(new Promise(() => {}));
+  fireEvent.changeText(searchField, 'bridge');
+  await waitFor(() => expect(getLastRequest().query).toBe('bridge'));
+
+  expect(screen.queryByText('Castle')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    const pressBackButton = () =>
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    test('closes the planner', async () => {
+      await openPlanner();
+      await screen.findAllByTestId('loop-card');
+      pressBackButton();
+
+      expect(screen.getByRole('button', {name: 'Plan Loop'})).toBeVisible();
+    });
+
+    test('closes the search results', async () => {
+      await openMapTab(await createMapServices(invoke));
+      fireEvent.changeText(
+        await screen.findByLabelText('Search places'),
+        'cas',
+      );
+      await screen.findByText('Castle');
+      pressBackButton();
+
+      expect(screen.getByRole('button', {name: 'Plan Loop'})).toBeVisible();
+    });
+  });
+}
 
 test('"Find a loop" sizes the loops to today’s session and says which of them fit', async () => {
   const store = await renderApp(await createMapServices(invoke, 45));

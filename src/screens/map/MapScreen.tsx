@@ -1,5 +1,4 @@
 import {
-  useCallback,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -110,7 +109,7 @@ export function MapScreen({
     }
   }
 
-  const closePlanner = useCallback(() => setLoopOptions(null), []);
+  const closePlanner = (): void => setLoopOptions(null);
 
   const applyParams = useEffectEvent(() => {
     if (params?.loopRequest) {

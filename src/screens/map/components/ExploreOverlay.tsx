@@ -9,6 +9,7 @@ import type {UserPosition} from '../../../hooks/useUserPosition';
 import type {MapCamera} from '../../../services/mapView';
 import {RouteDraftCard} from '../../drawing/RouteDraftCard';
 import type {LoopRequest} from '../planner/loopOptions';
+import {useAndroidBackButton} from '../useAndroidBackButton';
 import type {DrinkingWater} from '../useDrinkingWater';
 import {FocusedPoiCard} from './FocusedPoiCard';
 import {LocationBanner} from './LocationBanner';
@@ -51,6 +52,10 @@ export function ExploreOverlay({
   const insets = useScreenInsets();
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
+  useAndroidBackButton(
+    () => (query === '' ? onFocusPoi(null) : setSearchText('')),
+    query !== '' || focusedPoi !== null,
+  );
 
   function selectPoi(poi: PointOfInterest): void {
     Keyboard.dismiss();

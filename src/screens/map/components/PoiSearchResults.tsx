@@ -42,6 +42,8 @@ export function PoiSearchResults({
     position: mapCenter,
   });
   useRefetchWhenOnline(search);
+  // `data` would show an earlier query's results until the reply arrives, for up to the request timeout.
+  const pois = search.currentData;
 
   function renderContent(): ReactElement | ReactElement[] {
     if (search.isError) {
@@ -49,8 +51,7 @@ export function PoiSearchResults({
         <ErrorState isCompact error={search.error} onRetry={search.refetch} />
       );
     }
-    // `data` keeps the previous results on screen while the user types.
-    if (!search.data) {
+    if (!pois) {
       return (
         <View
           accessible
@@ -63,7 +64,7 @@ export function PoiSearchResults({
         </View>
       );
     }
-    if (search.data.length === 0) {
+    if (pois.length === 0) {
       return (
         <StateCard
           isCompact
@@ -74,7 +75,7 @@ export function PoiSearchResults({
         />
       );
     }
-    return orderSearchResults(search.data, mapCenter).map(poi => {
+    return orderSearchResults(pois, mapCenter).map(poi => {
       const category = t(`pois:categories.${poi.category}`);
       return (
         <ListRow

@@ -1,8 +1,7 @@
-import {useFocusEffect} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import {useCallback, useEffect, useMemo, type ReactElement} from 'react';
+import {useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, View} from 'react-native';
+import {View} from 'react-native';
 import type {Position} from '../../../../common/schemas/position';
 import {IconButton} from '../../../components/IconButton';
 import {LocationNotice} from '../../../components/map/LocationNotice';
@@ -14,6 +13,7 @@ import {FLOATING_SHADOW} from '../../../constants/layout';
 import {useScreenInsets} from '../../../hooks/useScreenInsets';
 import type {UserPosition} from '../../../hooks/useUserPosition';
 import type {PastTrack} from '../../../lib/loops/pastTracks';
+import {useAndroidBackButton} from '../useAndroidBackButton';
 import {LoopCardList} from './LoopCardList';
 import {LoopControls} from './LoopControls';
 import type {LoopOptions} from './loopOptions';
@@ -34,26 +34,7 @@ interface LoopPlannerProps {
   sheetLayout: MapSheetLayout;
   onOptionsChange: (options: LoopOptions) => void;
   onSceneChange: (scene: PlannerScene | null) => void;
-  /** Must be stable between renders. */
   onClose: () => void;
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onPress();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onPress]),
-  );
 }
 
 export function LoopPlanner({
