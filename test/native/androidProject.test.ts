@@ -80,6 +80,39 @@ test('the foreground service has the location type and its permission', () => {
   ).toBeDefined();
 });
 
+test('every content provider of the widget library is removed', () => {
+  const providers = listElements(
+    readXml(
+      'node_modules/react-native-android-widget/android/src/main/AndroidManifestNew.xml',
+    ),
+    'provider',
+  );
+
+  expect(
+    providers.map(provider =>
+      findElement(
+        'provider',
+        `com.reactnativeandroidwidget${provider.getAttribute('android:name')}`,
+      )?.getAttribute('tools:node'),
+    ),
+  ).toEqual(['remove']);
+});
+
+test.each(['TIME_SET', 'TIMEZONE_CHANGED'])(
+  'each widget receives %s, which can change the local date',
+  actionName => {
+    const actionNames = listElements(manifest, 'action').map(action =>
+      action.getAttribute('android:name'),
+    );
+
+    expect(
+      actionNames.filter(
+        name => name === `android.intent.action.${actionName}`,
+      ),
+    ).toHaveLength(3);
+  },
+);
+
 test('the app opens wakemile links', () => {
   expect(
     listElements(findElement('activity', '.MainActivity'), 'data').map(data =>

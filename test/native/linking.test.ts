@@ -126,6 +126,10 @@ test(
 test.each([
   ['react-native-tts/android/build.gradle', 'jcenter()'],
   ['react-native-tts/ios/TextToSpeech/TextToSpeech.m', 'BOOL *'],
+  [
+    'react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java',
+    'setImageViewUri',
+  ],
 ])('the installed %s is patched to be free of %s', (filePath, text) => {
   expect(readProjectFile(`node_modules/${filePath}`)).not.toContain(text);
 });

@@ -20,7 +20,7 @@ import {readClock} from '../../store/clock/clockSlice';
 import {renderTodayWidget} from './renderTodayWidget';
 
 /** The receiver classes in AndroidManifest.xml. They differ only in their initial size. */
-export const WIDGET_NAMES = [
+const WIDGET_NAMES = [
   'SmallTodayWidget',
   'MediumTodayWidget',
   'LargeTodayWidget',

@@ -38,6 +38,13 @@ describe.each(Object.keys(SIZES))('the %s widget', size => {
     );
   });
 
+  test.each([
+    ['a recommendation', snapshot],
+    ['learning', learningSnapshot],
+  ])('names the date of %s', (_, value) => {
+    expect(listProps(buildTree(value, size), 'text')).toContain(value.dateText);
+  });
+
   test('omits hidden scores', () => {
     const rings = snapshot.content.rings.map(ring => ({
       ...ring,

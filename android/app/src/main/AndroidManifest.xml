@@ -97,9 +97,17 @@
       android:foregroundServiceType="location"
       tools:replace="android:foregroundServiceType"/>
 
+    <!-- The library exports this provider, through which any app could read a widget's scores. Its patch does without it. -->
+    <provider
+      android:name="com.reactnativeandroidwidget.RNWidgetImageProvider"
+      android:authorities="${applicationId}.rnwidget.imageprovider"
+      tools:node="remove"/>
+
     <receiver android:name=".widgets.SmallTodayWidget" android:exported="false" android:label="@string/widget_small">
       <intent-filter>
         <action android:name="android.appwidget.action.APPWIDGET_UPDATE"/>
+        <action android:name="android.intent.action.TIME_SET"/>
+        <action android:name="android.intent.action.TIMEZONE_CHANGED"/>
         <action android:name="app.wakemile.WIDGET_CLICK"/>
       </intent-filter>
       <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_small"/>
@@ -108,6 +116,8 @@
     <receiver android:name=".widgets.MediumTodayWidget" android:exported="false" android:label="@string/widget_medium">
       <intent-filter>
         <action android:name="android.appwidget.action.APPWIDGET_UPDATE"/>
+        <action android:name="android.intent.action.TIME_SET"/>
+        <action android:name="android.intent.action.TIMEZONE_CHANGED"/>
         <action android:name="app.wakemile.WIDGET_CLICK"/>
       </intent-filter>
       <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_medium"/>
@@ -116,6 +126,8 @@
     <receiver android:name=".widgets.LargeTodayWidget" android:exported="false" android:label="@string/widget_large">
       <intent-filter>
         <action android:name="android.appwidget.action.APPWIDGET_UPDATE"/>
+        <action android:name="android.intent.action.TIME_SET"/>
+        <action android:name="android.intent.action.TIMEZONE_CHANGED"/>
         <action android:name="app.wakemile.WIDGET_CLICK"/>
       </intent-filter>
       <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_large"/>

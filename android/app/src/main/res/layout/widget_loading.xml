@@ -1,6 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- Shown until JavaScript has drawn the widget. -->
+<!-- Shown until JavaScript has drawn the widget for the current date. -->
 <TextView xmlns:android="http://schemas.android.com/apk/res/android"
+  android:id="@+id/widget_loading"
   android:layout_width="match_parent"
   android:layout_height="match_parent"
   android:background="@color/screen"

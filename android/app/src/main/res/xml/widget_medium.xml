@@ -2,6 +2,7 @@
 <appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
   android:description="@string/widget_description"
   android:initialLayout="@layout/widget_loading"
+  android:maxResizeHeight="420dp"
   android:minHeight="110dp"
   android:minResizeHeight="110dp"
   android:minResizeWidth="110dp"
