@@ -15,11 +15,17 @@ import {readProjectFile} from './projectFiles';
 
 const MESSAGE_PATH = 'ios/WakemileWatch/Model/WatchMessage.swift';
 const SNAPSHOT_PATH = 'ios/Shared/TodaySnapshot.swift';
-const SWIFT_PRIMITIVES = {string: 'String', number: 'Double', integer: 'Int'};
+const SWIFT_PRIMITIVES = {
+  string: 'String',
+  number: 'Double',
+  integer: 'Int',
+  boolean: 'Bool',
+};
 const PRIMITIVE_CHECKS = {
   String: value => typeof value === 'string',
   Double: Number.isFinite,
   Int: Number.isInteger,
+  Bool: value => typeof value === 'boolean',
 };
 const FIXTURES = [
   ['watchContextMessage', 'WatchMessage', watchMessageSchema],
@@ -132,6 +138,10 @@ test.each([
   [MESSAGE_PATH, `supportedVersion = ${WATCH_MESSAGE_VERSION}\n`],
   [SNAPSHOT_PATH, `supportedVersion = ${TODAY_SNAPSHOT_VERSION}\n`],
   ['ios/WakemileWidgets/TodayWidgetView.swift', `"${TODAY_URL}"`],
+  [
+    'android/app/src/main/java/app/wakemile/widgets/TodayWidget.kt',
+    `"${TODAY_URL}"`,
+  ],
   [
     'ios/WakemileWatch/Model/WorkoutPlan.swift',
     `[.${STANDARD_WATCH_PAGE.join(', .')}]`,

@@ -17,7 +17,7 @@ const t = i18n.getFixedT(null, 'guidance');
 const tCompanion = i18n.getFixedT(null, 'companion');
 
 /** Keeps a message well below WatchConnectivity's limit of 64 KB. */
-export const MAX_ROUTE_POSITION_COUNT = 1_200;
+const MAX_ROUTE_POSITION_COUNT = 1_200;
 const INITIAL_TOLERANCE_M = 2;
 const COORDINATE_DIGIT_COUNT = 5;
 

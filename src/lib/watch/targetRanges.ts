@@ -57,6 +57,7 @@ export function getPrescribedRange(
     sport,
     type: 'heartRate',
     ...bounds,
+    isBelowAlertEnabled: metrics.trainingRecommendation !== 'hard',
     text: describeRange(formatter, sport, 'heartRate', bounds),
     date: metrics.date,
   };
@@ -68,7 +69,7 @@ export function listTargetRanges(
   settings: WatchSettings,
   metrics: DailyMetrics | null,
 ): TargetRange[] {
-  const ownRanges = TARGET_RANGE_SPORTS.flatMap(sport => {
+  const customRanges = TARGET_RANGE_SPORTS.flatMap(sport => {
     const setting = settings.targetRanges[sport];
     const {type} = setting;
     return type === 'none'
@@ -77,11 +78,12 @@ export function listTargetRanges(
           sport,
           type,
           ...setting[type],
+          isBelowAlertEnabled: true,
           text: describeRange(formatter, sport, type, setting[type]),
           date: null,
         };
   });
   const prescribedRange =
     settings.isPrescribedRangeEnabled && getPrescribedRange(formatter, metrics);
-  return prescribedRange ? [prescribedRange, ...ownRanges] : ownRanges;
+  return prescribedRange ? [prescribedRange, ...customRanges] : customRanges;
 }

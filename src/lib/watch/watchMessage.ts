@@ -17,6 +17,8 @@ const targetRangeSchema = z.object({
   /** Beats per minute, or metres per second. */
   min: z.number(),
   max: z.number(),
+  /** False for intervals, whose warm-up, recoveries and cool-down lie below `min`. */
+  isBelowAlertEnabled: z.boolean(),
   text: z.string(),
   /** The only date on which the range applies; null for every date. */
   date: z.string().nullable(),

@@ -9,9 +9,19 @@ import {
 import type {WatchMessage} from '../../lib/watch/watchMessage';
 import type {Watch} from '../../services/watch';
 
-/** A payload must be a property list, which cannot hold null. */
+function escapeCodeUnit(codeUnit: string): string {
+  return `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+}
+
+/**
+ * A payload must be a property list, which cannot hold null. One non-ASCII
+ * character would make it store the string as UTF-16, and a long route would
+ * then exceed the 64 KB limit of a message.
+ */
 function createPayload(message: WatchMessage): {json: string} {
-  return {json: JSON.stringify(message)};
+  return {
+    json: JSON.stringify(message).replace(/[\u0080-\uFFFF]/g, escapeCodeUnit),
+  };
 }
 
 export const watch: Watch = {

@@ -11,6 +11,9 @@ jest.mock('react-native-watch-connectivity', () => ({
   watchEvents: {addListener: jest.fn()},
 }));
 
+const getQueuedJson = () =>
+  connectivity.updateApplicationContext.mock.lastCall[0].json;
+
 test.each([
   ['notPaired', false, false, false],
   ['notInstalled', true, false, false],
@@ -27,9 +30,15 @@ test.each([
 test('queues a message as JSON text', () => {
   watch.queueMessage(message);
 
-  expect(connectivity.updateApplicationContext).toHaveBeenCalledWith({
-    json: JSON.stringify(message),
-  });
+  expect(JSON.parse(getQueuedJson())).toEqual(message);
+});
+
+test('escapes non-ASCII characters without changing the text', () => {
+  const title = 'Żółć — 600\u00A0m 🏃';
+  watch.queueMessage({...message, guidance: {...message.guidance, title}});
+
+  expect(getQueuedJson()).toMatch(/^[ -~]+$/);
+  expect(JSON.parse(getQueuedJson()).guidance.title).toBe(title);
 });
 
 test('a lost message is not an error', async () => {

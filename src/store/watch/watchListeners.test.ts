@@ -193,7 +193,7 @@ describe('guidance', () => {
     },
   );
 
-  test('a reconnect brings the present state and none of the missed alerts', async () => {
+  test('a reconnect sends the current state and none of the missed alerts', async () => {
     await setStatus('unreachable');
     await walk([0, 0], [200, 0], [200, 60]);
     await setStatus('reachable');

@@ -63,10 +63,15 @@ export function TargetRangesCard({
           title={t('ranges.prescribed.title')}
           subtitle={
             prescribedRange
-              ? t('ranges.prescribed.body', {
-                  sport: t(`common:sports.${prescribedRange.sport}`),
-                  range: prescribedRange.text,
-                })
+              ? t(
+                  prescribedRange.isBelowAlertEnabled
+                    ? 'ranges.prescribed.body'
+                    : 'ranges.prescribed.intervalsBody',
+                  {
+                    sport: t(`common:sports.${prescribedRange.sport}`),
+                    range: prescribedRange.text,
+                  },
+                )
               : t('ranges.prescribed.unavailable')
           }
           value={settings.isPrescribedRangeEnabled}
