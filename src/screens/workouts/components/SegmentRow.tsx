@@ -104,15 +104,18 @@ export function SegmentRow({
           </View>
         )}
       </View>
-      {details.map(([detail], index) => (
-        <Text
-          key={index}
-          variant="caption"
-          tone="muted"
-          className={DETAIL_COLUMN_CLASS}>
-          {detail.value}
-        </Text>
-      ))}
+      {/* These wrap together, so that each stays under its header. */}
+      <View className="ml-auto flex-row gap-x-1.5">
+        {details.map(([detail], index) => (
+          <Text
+            key={index}
+            variant="caption"
+            tone="muted"
+            className={DETAIL_COLUMN_CLASS}>
+            {detail.value}
+          </Text>
+        ))}
+      </View>
     </Touchable>
   );
 }
