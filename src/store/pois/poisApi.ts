@@ -1,11 +1,8 @@
-import {listTiles} from '../../../common/geometry/tiles';
-import {
-  POI_TILE_ZOOM,
-  type PointOfInterest,
-} from '../../../common/schemas/pois';
+import type {PointOfInterest} from '../../../common/schemas/pois';
 import type {Position, TileCoordinate} from '../../../common/schemas/position';
 import {searchPois, type PoiSearchResult} from '../../api/pois/searchPois';
 import {decodePastTracks} from '../../lib/loops/pastTracks';
+import {listTrackTiles} from '../../lib/pois/listTrackTiles';
 import {findPoiVisits, type PoiVisit} from '../../lib/pois/poiVisits';
 import {baseApi} from '../baseApi';
 import {createQueryFn} from '../createQueryFn';
@@ -38,9 +35,7 @@ export const poisApi = baseApi.injectEndpoints({
         const tracks = await decodePastTracks(
           await context.history.listWorkoutSummaries(),
         );
-        const trackTiles = tracks.flatMap(({bounds}) =>
-          listTiles(bounds, POI_TILE_ZOOM),
-        );
+        const trackTiles = tracks.flatMap(listTrackTiles);
         const pois = await loadPois(context, 'notable', [
           ...nearbyTiles,
           ...trackTiles,
