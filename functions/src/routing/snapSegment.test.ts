@@ -132,7 +132,7 @@ test('ways that nothing joins have no path', () => {
   );
 });
 
-test('ground ratios are shares of the distance', () => {
+test('surface ratios are shares of the distance', () => {
   const path = snapLetters(
     buildMap({ways: {AB: {highway: 'track'}, BCD: {highway: 'cycleway'}}}),
     'A',

@@ -1,12 +1,13 @@
 import {encode as encodePng} from 'fast-png';
 import {writeTerrariumPixel} from '../../../common/geometry/terrarium';
 import {TERRAIN_TILE_SIZE} from '../../../common/schemas/mapTiles';
+import {
+  ELEVATION_UNITS_PER_METER,
+  NO_ELEVATION,
+} from '../mapStore/elevationEncoding';
 import type {TileLayer} from '../mapStore/tileLayer';
 
-export const NO_ELEVATION = -32768;
-export const SAMPLES_PER_METER = 2;
-
-/** One sample for the centre of each pixel, in row order, in units of 1 / `SAMPLES_PER_METER` metres. */
+/** One sample for the centre of each pixel, in row order, in units of 1 / `ELEVATION_UNITS_PER_METER` metres. */
 export const terrainLayer: TileLayer<{samples: Int16Array}, Int16Array> = {
   name: 'terrain',
   load: ({samples}) => samples,
@@ -45,7 +46,7 @@ export function encodeTerrainTiles(tiles: Int16Array[]): Uint8Array {
   fillGaps(samples);
   const pixels = new Uint8Array(3 * samples.length);
   samples.forEach((sample, index) => {
-    writeTerrariumPixel(pixels, 3 * index, sample / SAMPLES_PER_METER);
+    writeTerrariumPixel(pixels, 3 * index, sample / ELEVATION_UNITS_PER_METER);
   });
   return encodePng({
     width: TERRAIN_TILE_SIZE,

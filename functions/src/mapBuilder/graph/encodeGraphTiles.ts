@@ -3,12 +3,14 @@ import type {
   Position,
   TileCoordinate,
 } from '../../../../common/schemas/position';
+import {
+  ELEVATION_UNITS_PER_METER,
+  NO_ELEVATION,
+} from '../../mapStore/elevationEncoding';
 import {getDepartureBearing} from '../../routing/graph/edgePoints';
 import {
   E6_PER_DEGREE,
-  ELEVATION_UNITS_PER_METER,
   GRAPH_ZOOM,
-  NO_ELEVATION,
   REFERENCE_INDEX_BITS,
   type GraphTile,
 } from '../../routing/graph/graphLayer';

@@ -1,12 +1,12 @@
 import {unprojectX, unprojectY} from '../../../../common/geometry/tiles';
 import {TERRAIN_TILE_SIZE} from '../../../../common/schemas/mapTiles';
 import type {TileCoordinate} from '../../../../common/schemas/position';
-import type {RegionManifest} from '../../mapStore/manifest';
 import {
+  ELEVATION_UNITS_PER_METER,
   NO_ELEVATION,
-  SAMPLES_PER_METER,
-  terrainLayer,
-} from '../../tiles/terrainLayer';
+} from '../../mapStore/elevationEncoding';
+import type {RegionManifest} from '../../mapStore/manifest';
+import {terrainLayer} from '../../tiles/terrainLayer';
 import type {BuildContext} from '../buildContext';
 import type {ElevationSampler} from '../elevation/elevationSampler';
 import {listPyramidTiles} from '../listPyramidTiles';
@@ -26,7 +26,7 @@ function sampleTile(
       samples[row * TERRAIN_TILE_SIZE + column] =
         elevationM === null
           ? NO_ELEVATION
-          : Math.round(elevationM * SAMPLES_PER_METER);
+          : Math.round(elevationM * ELEVATION_UNITS_PER_METER);
     }
   }
   return samples;

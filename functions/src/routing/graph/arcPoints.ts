@@ -1,10 +1,9 @@
-import type {EdgePoint} from './edgePoints';
 import {
-  E6_PER_DEGREE,
   ELEVATION_UNITS_PER_METER,
   NO_ELEVATION,
-  type GraphTile,
-} from './graphLayer';
+} from '../../mapStore/elevationEncoding';
+import type {EdgePoint} from './edgePoints';
+import {E6_PER_DEGREE, type GraphTile} from './graphLayer';
 import {
   getEdge,
   getForwardArc,

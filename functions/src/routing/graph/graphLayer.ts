@@ -6,8 +6,6 @@ export const MAX_EDGE_LENGTH_M = 400;
 
 /** Coordinates have the precision of the polylines that the callables return. */
 export const E6_PER_DEGREE = 1e6;
-export const ELEVATION_UNITS_PER_METER = 2;
-export const NO_ELEVATION = -32768;
 export const BEARING_UNITS_PER_TURN = 256;
 
 /** Two parts of a loop that are this close to each other overlap. */

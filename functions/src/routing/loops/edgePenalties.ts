@@ -3,8 +3,8 @@ import {getEdge, NO_INDEX, type RoadGraph} from '../graph/roadGraph';
 import {resolveReference} from '../graph/stitchTiles';
 import {OVERLAP_WEIGHT, REPEAT_WEIGHT} from './loopScore';
 
-/** A metre that meets the fixed part of a loop spoils a metre of that part as well. */
-const SPOILED_SIDE_COUNT = 2;
+/** A metre that meets the fixed part of a loop makes a metre of that part overlap as well. */
+const OVERLAPPING_SIDE_COUNT = 2;
 
 /** The extra cost of the edges that would repeat, or run beside, the fixed part of a loop. */
 export class EdgePenalties {
@@ -24,7 +24,7 @@ export class EdgePenalties {
     for (const edge of arcs.map(getEdge)) {
       this.addOverlap(edge, FULL_OVERLAP_MASK);
       this.costs[edge] +=
-        SPOILED_SIDE_COUNT * REPEAT_WEIGHT * graph.edgeLengthsM[edge];
+        OVERLAPPING_SIDE_COUNT * REPEAT_WEIGHT * graph.edgeLengthsM[edge];
 
       const {data, linkedFirstEdges} = graph.tiles[graph.edgeTileIndexes[edge]];
       const localIndex = graph.edgeLocalIndexes[edge];
@@ -48,7 +48,7 @@ export class EdgePenalties {
     const addedRatio = OVERLAP_RATIOS_BY_MASK[mask & ~this.overlapMasks[edge]];
     this.overlapMasks[edge] |= mask;
     this.costs[edge] +=
-      SPOILED_SIDE_COUNT *
+      OVERLAPPING_SIDE_COUNT *
       OVERLAP_WEIGHT *
       addedRatio *
       this.graph.edgeLengthsM[edge];

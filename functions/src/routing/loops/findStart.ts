@@ -5,7 +5,7 @@ import {listEntries, type Entry} from '../graph/listEntries';
 import {isEdgeOpen, type RoadGraph} from '../graph/roadGraph';
 
 /** A component with less than this multiple of the target in paths offers little choice of loops. */
-const AMPLE_COMPONENT_RATIO = 2;
+const MIN_COMPONENT_LENGTH_RATIO = 2;
 
 function getComponentLengthM(graph: RoadGraph, component: NodeSet): number {
   let lengthM = 0;
@@ -26,7 +26,7 @@ export function findStart(
   const smallEntries: {entry: Entry; lengthM: number}[] = [];
   for (const entry of listEntries(graph, start)) {
     const lengthM = getComponentLengthM(graph, entry.component);
-    if (lengthM >= AMPLE_COMPONENT_RATIO * targetDistanceM) {
+    if (lengthM >= MIN_COMPONENT_LENGTH_RATIO * targetDistanceM) {
       return entry;
     }
     smallEntries.push({entry, lengthM});

@@ -107,11 +107,12 @@ function needsLandmark(
   tour: readonly number[],
   landmarkCount: number,
 ): boolean {
-  const hasRoom =
+  const isBelowLengthLimit =
     getArcsLengthM(search.graph, tour) <
     FULL_TOUR_RATIO * search.networkTargetM;
   return (
-    landmarkCount < (hasRoom ? MAX_TOUR_LANDMARK_COUNT : MIN_LANDMARK_COUNT)
+    landmarkCount <
+    (isBelowLengthLimit ? MAX_TOUR_LANDMARK_COUNT : MIN_LANDMARK_COUNT)
   );
 }
 

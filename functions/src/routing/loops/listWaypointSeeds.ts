@@ -50,9 +50,9 @@ function listTwoLegSeeds(
   });
 }
 
-/** Seeds in every direction, on quiet ground and on the sport's special ground. Their short gaps are cheap to close. */
+/** Seeds in every direction, on quiet ground and on the sport's preferred surface. Their short gaps are cheap to close. */
 export function listInitialSeeds(search: LoopSearch): OpenLoop[] {
-  const groundPreference =
+  const surfacePreference =
     search.graph.sport === 'ride' ? 'cycleway' : 'offRoad';
   return [
     ...listTwoLegSeeds(
@@ -62,7 +62,7 @@ export function listInitialSeeds(search: LoopSearch): OpenLoop[] {
     ),
     ...listTwoLegSeeds(
       search,
-      {preference: groundPreference, distanceRatio: 0.24, sectorOffset: 0.5},
+      {preference: surfacePreference, distanceRatio: 0.24, sectorOffset: 0.5},
       [3, 4, 2, 1],
     ),
   ];

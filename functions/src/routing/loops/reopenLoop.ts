@@ -6,7 +6,7 @@ import {OVERLAP_WEIGHT} from './loopScore';
 const MIN_GAP_RATIO = 0.08;
 const MAX_GAP_RATIO = 0.6;
 /** How much likelier the gap is to cover a metre that overlaps than one that does not. */
-const OVERLAP_ATTRACTION = 6;
+const OVERLAP_SAMPLING_WEIGHT = 6;
 /** Multiples of these irrational numbers cover the unit cube evenly, and need no random state. */
 const SEQUENCE_STEPS = [Math.SQRT2, Math.sqrt(3), Math.sqrt(5)];
 
@@ -29,7 +29,8 @@ export function reopenLoop(
   const endsM = getCumulativeSums(lengthsM);
   const weights = getCumulativeSums(
     lengthsM.map(
-      (lengthM, index) => lengthM + OVERLAP_ATTRACTION * arcOverlapsM[index],
+      (lengthM, index) =>
+        lengthM + OVERLAP_SAMPLING_WEIGHT * arcOverlapsM[index],
     ),
   );
 

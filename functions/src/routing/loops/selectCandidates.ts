@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import {getGroundLengthsM} from '../path/createPath';
+import {getSurfaceLengthsM} from '../path/createPath';
 import {
   DistinctLoops,
   MAX_SHARED_RATIO,
@@ -15,23 +15,23 @@ const PREFERRED_SHARED_RATIO = 0.4;
 const VARIETY_SCORE_MARGIN = 0.7;
 const RESERVED_COUNT = 4;
 /** A little above the share at which the app labels a loop as off-road or as a cycleway loop. */
-const MIN_GROUND_RATIO = 0.32;
+const MIN_PREFERRED_SURFACE_RATIO = 0.32;
 
 function rankLoops(loops: readonly Loop[]): Loop[] {
   return sortBy(loops.filter(isWithinTolerance), 'score');
 }
 
-function followsSpecialGround({graph}: LoopProblem, loop: Loop): boolean {
-  const {offRoadM, cyclewayM} = getGroundLengthsM(graph, loop.arcs);
+function hasPreferredSurface({graph}: LoopProblem, loop: Loop): boolean {
+  const {offRoadM, cyclewayM} = getSurfaceLengthsM(graph, loop.arcs);
   return (
     (graph.sport === 'ride' ? cyclewayM : offRoadM) >=
-    MIN_GROUND_RATIO * loop.distanceM
+    MIN_PREFERRED_SURFACE_RATIO * loop.distanceM
   );
 }
 
 /**
  * Distinct loops within tolerance, best first. The loops for each option of the request have reserved
- * slots and precede the rest; loops on the sport's special ground have reserved slots.
+ * slots and precede the rest; loops on the sport's preferred surface have reserved slots.
  */
 export function selectCandidates(
   problem: LoopProblem,
@@ -57,7 +57,7 @@ export function selectCandidates(
 
   distinct.addLoops(loops, MAX_SHARED_RATIO, 1);
   distinct.addLoops(
-    circuits.filter(loop => followsSpecialGround(problem, loop)),
+    circuits.filter(loop => hasPreferredSurface(problem, loop)),
     PREFERRED_SHARED_RATIO,
     RESERVED_COUNT,
   );

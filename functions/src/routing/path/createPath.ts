@@ -18,7 +18,7 @@ export interface PathOutline {
 }
 
 /** The two lengths are disjoint: an unpaved cycleway counts as a cycleway on a ride, and as off-road on foot. */
-export function getGroundLengthsM(
+export function getSurfaceLengthsM(
   graph: RoadGraph,
   arcs: readonly number[],
 ): {offRoadM: number; cyclewayM: number} {
@@ -62,7 +62,7 @@ export function createPath(
   const distancesM = getCumulativeDistancesM(points);
   const distanceM = distancesM[points.length - 1];
   const arcOffsetsM = arcPointIndexes.map(pointIndex => distancesM[pointIndex]);
-  const {offRoadM, cyclewayM} = getGroundLengthsM(graph, arcs);
+  const {offRoadM, cyclewayM} = getSurfaceLengthsM(graph, arcs);
   const getRatio = (lengthM: number): number =>
     distanceM > 0 ? Math.min(1, round(lengthM / distanceM, 3)) : 0;
   return {

@@ -92,7 +92,7 @@ const ROAD_TUNNEL_FACTOR = 4;
 const UNDERPASS_FACTOR = 1.8;
 /** A ride's factor on a cycleway is this far from 1, relative to the same way without one. */
 const CYCLEWAY_DISCOUNT_RATIO = 0.4;
-const UNPREFERRED_GROUND_FACTOR = 1.8;
+const UNPREFERRED_SURFACE_FACTOR = 1.8;
 const DIRECT_PREFERENCE_STRENGTH = 0.25;
 /** Smaller changes of bearing are bends, not turns. */
 const MIN_TURN_ANGLE_DEG = 25;
@@ -132,11 +132,11 @@ function getCostFactor(
     case 'quiet':
       return factor;
     case 'offRoad':
-      return isOffRoad(flags) ? factor : factor * UNPREFERRED_GROUND_FACTOR;
+      return isOffRoad(flags) ? factor : factor * UNPREFERRED_SURFACE_FACTOR;
     case 'cycleway':
       return flags & EdgeFlag.cycleway
         ? factor
-        : factor * UNPREFERRED_GROUND_FACTOR;
+        : factor * UNPREFERRED_SURFACE_FACTOR;
     case 'direct':
       return 1 + (factor - 1) * DIRECT_PREFERENCE_STRENGTH;
   }

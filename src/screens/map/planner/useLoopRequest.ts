@@ -27,16 +27,16 @@ export interface LoopRequestState {
   request: GenerateLoopsRequest | null;
 }
 
-function useSteadyPosition(position: Position | null): Position | null {
-  const [steadyPosition, setSteadyPosition] = useState(position);
+function useStablePosition(position: Position | null): Position | null {
+  const [stablePosition, setStablePosition] = useState(position);
   const hasMoved =
-    position && steadyPosition
-      ? getDistanceM(position, steadyPosition) > START_JITTER_M
-      : position !== steadyPosition;
+    position && stablePosition
+      ? getDistanceM(position, stablePosition) > START_JITTER_M
+      : position !== stablePosition;
   if (hasMoved) {
-    setSteadyPosition(position);
+    setStablePosition(position);
   }
-  return steadyPosition;
+  return stablePosition;
 }
 
 /** Turns the sheet's options into a request. A duration becomes a distance here, on the phone. */
@@ -47,8 +47,8 @@ export function useLoopRequest(
   const {sport, includeLandmarks, includeViewpoint} = options;
   const baseline = useSportBaseline(sport);
   const {units} = useFormatter();
-  const steadyPosition = useSteadyPosition(userPosition);
-  const start = options.startPoi?.position ?? steadyPosition;
+  const stablePosition = useStablePosition(userPosition);
+  const start = options.startPoi?.position ?? stablePosition;
   const size =
     options.size ??
     getUsualLoopSize(sport, baseline.distanceM, units.long.lengthM);
