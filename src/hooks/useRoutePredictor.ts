@@ -6,7 +6,6 @@ import {
   predictRoute,
   type RoutePrediction,
 } from '../lib/loops/routePrediction';
-import type {SportBaseline} from '../lib/loops/sportBaseline';
 import {planSunset, type SunsetPlan} from '../lib/loops/sunset';
 import type {RoutePath} from '../models/route';
 import {selectClock} from '../store/clock/clockSlice';
@@ -18,7 +17,6 @@ import {useAppSelector} from './useAppStore';
 import {useSportBaseline} from './useSportBaseline';
 
 export interface RoutePredictor {
-  baseline: SportBaseline;
   predict(extent: RouteExtent): RoutePrediction;
   /** Null without a viewpoint on the path, and while the speed is unknown. */
   planSunset(path: RoutePath): SunsetPlan | null;
@@ -37,7 +35,6 @@ export function useRoutePredictor(sport: RouteSport): RoutePredictor {
   );
   const {flatSpeedMps} = baseline;
   return {
-    baseline,
     predict: extent => predictRoute(sport, extent, baseline, effortBudget),
     planSunset: path =>
       flatSpeedMps === null
