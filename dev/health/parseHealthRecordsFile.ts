@@ -84,12 +84,10 @@ const workoutSchema = z
     poolLengthM: z.number().optional(),
     pauses: z
       .array(
-        z
-          .object(intervalShape)
-          .transform(({start, end}) => ({
-            startMs: start.timeMs,
-            endMs: end.timeMs,
-          })),
+        z.object(intervalShape).transform(({start, end}) => ({
+          startMs: start.timeMs,
+          endMs: end.timeMs,
+        })),
       )
       .optional(),
     laps: z.array(timeSchema).optional(),

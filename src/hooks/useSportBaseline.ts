@@ -6,22 +6,22 @@ import {
   type SportBaseline,
 } from '../lib/loops/sportBaseline';
 import {selectToday} from '../store/clock/clockSlice';
-import {useListWorkoutSummariesQuery} from '../store/health/healthApi';
+import {useGetSportBaselinesQuery} from '../store/health/healthApi';
 import {useAppSelector} from './useAppStore';
 
 /** The user's own values for `sport`. While the speeds are learning, they are the speed that the user set, if any. */
 export function useSportBaseline(sport: RouteSport): SportBaseline {
-  const {data: workouts} = useListWorkoutSummariesQuery(undefined);
   const today = useAppSelector(selectToday);
+  const storedBaseline = useGetSportBaselinesQuery(today).data?.[sport];
   const manualSpeedMps = useAppSelector(
     state => state.settings.manualSpeedsMps[sport],
   );
   return useMemo(
     () =>
       applyManualSpeed(
-        getSportBaseline(workouts ?? [], sport, today),
+        storedBaseline ?? getSportBaseline([], sport, today),
         manualSpeedMps,
       ),
-    [workouts, sport, today, manualSpeedMps],
+    [storedBaseline, sport, today, manualSpeedMps],
   );
 }

@@ -62,7 +62,7 @@ test(
     const isPreviewAsset = request =>
       request.method() === 'GET' &&
       request.url().startsWith(`${PREVIEW_ORIGIN}/`);
-    const calls = requests
+    const requests = requests
       .filter(request => !isPreviewAsset(request))
       .map(request => ({
         name: request.url().replace(`${FUNCTIONS_URL}/`, ''),
@@ -124,11 +124,11 @@ test(
       {name: 'getMapTile', data: {tile, layer: 'vector'}},
     ];
 
-    for (const call of calls) {
-      expect(expectedForms).toContainEqual(call);
+    for (const request of requests) {
+      expect(expectedForms).toContainEqual(request);
     }
-    expect(calls).toEqual(expect.arrayContaining(expectedForms));
-    expect(calls.filter(({name}) => name === 'snapSegment')).toHaveLength(1);
+    expect(requests).toEqual(expect.arrayContaining(expectedForms));
+    expect(requests.filter(({name}) => name === 'snapSegment')).toHaveLength(1);
   },
   WALK_TIMEOUT_MS,
 );

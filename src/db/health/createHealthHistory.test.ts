@@ -126,6 +126,10 @@ describe('the 365-day limit', () => {
     ]);
   });
 
+  test('getSportBaselines counts hidden workouts too', async () => {
+    expect((await free.getSportBaselines(TODAY)).run.workoutCount).toBe(2);
+  });
+
   test('listSleepSources hides a device that was used only earlier', async () => {
     expect(await free.listSleepSources()).toEqual(['watch']);
     expect(await premium.listSleepSources()).toEqual(['ring', 'watch']);

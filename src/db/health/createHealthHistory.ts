@@ -1,3 +1,4 @@
+import {getSportBaseline} from '../../lib/loops/sportBaseline';
 import {listStressPoints} from '../../lib/scoring/stress';
 import {findPersonalBests} from '../../lib/workouts/personalBests';
 import type {DayDetail} from '../../models/dailyMetrics';
@@ -102,6 +103,14 @@ export function createHealthHistory(
     listBloodPressureRecords: range =>
       listBloodPressureRecords(database, limitRange(range)),
     getBloodPressureRange: () => readBloodPressureRange(database, minDate),
+    async getSportBaselines(today) {
+      const workouts = await listWorkoutSummaries(database, ALL_DATES);
+      return {
+        run: getSportBaseline(workouts, 'run', today),
+        walk: getSportBaseline(workouts, 'walk', today),
+        ride: getSportBaseline(workouts, 'ride', today),
+      };
+    },
     listSleepSources: () => listSleepSources(database, minDate),
   };
 }

@@ -1,3 +1,5 @@
+import type {RouteSport} from '../../../common/schemas/routing';
+import type {SportBaseline} from '../../lib/loops/sportBaseline';
 import type {DailyMetrics, DayDetail} from '../../models/dailyMetrics';
 import type {BloodPressureRecord} from '../../models/healthRecords';
 import type {DateRange, LocalDate} from '../../models/localDate';
@@ -32,5 +34,9 @@ export interface HealthHistory {
   listBloodPressureRecords(range?: DateRange): Promise<BloodPressureRecord[]>;
   /** The dates of the first and last visible readings; null without any. */
   getBloodPressureRange(): Promise<DateRange | null>;
+  /** Medians of all history, as every baseline is. */
+  getSportBaselines(
+    today: LocalDate,
+  ): Promise<Record<RouteSport, SportBaseline>>;
   listSleepSources(): Promise<string[]>;
 }

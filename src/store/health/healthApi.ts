@@ -1,4 +1,6 @@
+import type {RouteSport} from '../../../common/schemas/routing';
 import type {HistoryExtent} from '../../db/health/healthHistory';
+import type {SportBaseline} from '../../lib/loops/sportBaseline';
 import type {DailyMetrics, DayDetail} from '../../models/dailyMetrics';
 import type {DateRange, LocalDate} from '../../models/localDate';
 import type {
@@ -41,6 +43,15 @@ export const healthApi = baseApi.injectEndpoints({
       queryFn: createQueryFn((_, {history}) => history.listPersonalBests()),
       providesTags: ['Health'],
     }),
+    getSportBaselines: build.query<
+      Record<RouteSport, SportBaseline>,
+      LocalDate
+    >({
+      queryFn: createQueryFn((today, {history}) =>
+        history.getSportBaselines(today),
+      ),
+      providesTags: ['Health'],
+    }),
     listSleepSources: build.query<string[], void>({
       queryFn: createQueryFn((_, {history}) => history.listSleepSources()),
       providesTags: ['Health'],
@@ -55,5 +66,6 @@ export const {
   useListWorkoutSummariesQuery,
   useGetWorkoutDetailQuery,
   useListPersonalBestsQuery,
+  useGetSportBaselinesQuery,
   useListSleepSourcesQuery,
 } = healthApi;

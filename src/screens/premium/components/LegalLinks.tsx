@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
+import {openExternalUrl} from '../../../components/openExternalUrl';
 import {Text} from '../../../components/Text';
-import {showToast} from '../../../components/ToastHost';
 import {Touchable} from '../../../components/Touchable';
 import {useServices} from '../../../services/ServicesContext';
 
@@ -16,9 +16,7 @@ function LegalLink({name}: {name: 'terms' | 'privacy'}): ReactElement | null {
     <Touchable
       role="link"
       className="min-h-11 justify-center px-3"
-      onPress={() =>
-        Linking.openURL(url).catch(() => showToast('error', t('links.failed')))
-      }>
+      onPress={() => openExternalUrl(url)}>
       <Text variant="captionStrong" tone="accent">
         {t(`links.${name}`)}
       </Text>
