@@ -62,7 +62,7 @@ test(
     const isPreviewAsset = request =>
       request.method() === 'GET' &&
       request.url().startsWith(`${PREVIEW_ORIGIN}/`);
-    const requests = requests
+    const callableRequests = requests
       .filter(request => !isPreviewAsset(request))
       .map(request => ({
         name: request.url().replace(`${FUNCTIONS_URL}/`, ''),
@@ -124,11 +124,13 @@ test(
       {name: 'getMapTile', data: {tile, layer: 'vector'}},
     ];
 
-    for (const request of requests) {
-      expect(expectedForms).toContainEqual(request);
+    for (const callableRequest of callableRequests) {
+      expect(expectedForms).toContainEqual(callableRequest);
     }
-    expect(requests).toEqual(expect.arrayContaining(expectedForms));
-    expect(requests.filter(({name}) => name === 'snapSegment')).toHaveLength(1);
+    expect(callableRequests).toEqual(expect.arrayContaining(expectedForms));
+    expect(
+      callableRequests.filter(({name}) => name === 'snapSegment'),
+    ).toHaveLength(1);
   },
   WALK_TIMEOUT_MS,
 );

@@ -86,12 +86,10 @@ function listLapIntervals({
     .filter(timeMs => timeMs > startMs && timeMs < endMs)
     .sort((first, second) => first - second);
   const boundariesMs = [...new Set([startMs, ...marksMs, endMs])];
-  return boundariesMs
-    .slice(1)
-    .map((lapEndMs, index) => ({
-      startMs: boundariesMs[index],
-      endMs: lapEndMs,
-    }));
+  return boundariesMs.slice(1).map((lapEndMs, index) => ({
+    startMs: boundariesMs[index],
+    endMs: lapEndMs,
+  }));
 }
 
 function getDurationFields(

@@ -16,12 +16,10 @@ function createTrack(legs, sport = 'run') {
 function getClearanceM(lines, position) {
   const positions = lines.flatMap(line => [
     ...line,
-    ...line
-      .slice(1)
-      .map((point, index) => ({
-        lat: (point.lat + line[index].lat) / 2,
-        lon: point.lon,
-      })),
+    ...line.slice(1).map((point, index) => ({
+      lat: (point.lat + line[index].lat) / 2,
+      lon: point.lon,
+    })),
   ]);
   return Math.min(...positions.map(point => getDistanceM(point, position)));
 }

@@ -28,12 +28,10 @@ test('a failed write removes the file and shares nothing', async () => {
     'Recap.mp4',
     'video/mp4',
   );
-  jest
-    .spyOn(services.files, 'createTemporaryFile')
-    .mockResolvedValue({
-      ...file,
-      append: () => Promise.reject(new Error('ENOSPC')),
-    });
+  jest.spyOn(services.files, 'createTemporaryFile').mockResolvedValue({
+    ...file,
+    append: () => Promise.reject(new Error('ENOSPC')),
+  });
 
   expect(await share(services)).toBe(false);
   expect([

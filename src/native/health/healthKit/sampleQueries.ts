@@ -34,9 +34,7 @@ export interface SampleQueries<Sample extends BaseSample> {
   querySorted(
     options: QueryOptions & {ascending: boolean},
   ): Promise<readonly Sample[]>;
-  queryAnchored(
-    options: QueryOptions & {anchor?: string},
-  ): Promise<{
+  queryAnchored(options: QueryOptions & {anchor?: string}): Promise<{
     samples: readonly Sample[];
     deletedSamples: readonly DeletedSample[];
     newAnchor: string;
