@@ -84,7 +84,10 @@ const withServers = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty transform cache, a test that renders the app first compiles it.
+  testTimeout: 240_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1.5GB',
   // A store lives as long as the app, so its cache and expiry timers outlive each test.
   forceExit: true,
   projects: [
