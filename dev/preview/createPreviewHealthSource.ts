@@ -39,8 +39,10 @@ export async function createPreviewHealthSource(
     dayCount: days,
     loops: await fetchSyntheticLoops(position),
   });
-  source.storeType =
-    scenario === 'storeMissing' ? 'healthConnect' : 'healthKit';
+  // Only Health Connect reports a denial, or can be missing.
+  source.storeType = ['accessDenied', 'storeMissing'].includes(scenario)
+    ? 'healthConnect'
+    : 'healthKit';
   if (onboarding) {
     source.accessAnswer = scenario === 'accessDenied' ? 'denied' : 'granted';
     source.setAccessStatus('notRequested');

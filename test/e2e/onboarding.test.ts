@@ -6,7 +6,7 @@ const openApp = setUpPreview();
 async function acceptEveryStep(page) {
   await pressButton(page, 'Get started');
   for (const title of [
-    'Read from Apple Health',
+    /^Read from (Apple Health|Health Connect)$/,
     'Loops from where you stand',
     'Wake up to your call',
   ]) {
