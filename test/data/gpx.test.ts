@@ -4,6 +4,7 @@ import {parseGpxParts} from '../../src/lib/gpx/readGpxParts';
 import {createGuidancePath} from '../../src/lib/guidance/guidancePath';
 import {addGpsError, createFix, replayFixes} from '../simulateFixes';
 import {getDataPath} from './dataDirectory';
+import {readRecording} from './readRecording';
 
 const expectations = Object.entries(
   JSON.parse(readFileSync(getDataPath('gpx', 'expected.json'), 'utf8')),
@@ -45,7 +46,15 @@ describe.each(recordedFileNames)(
         ...createRoutePath(points),
         sport: 'run',
       });
-      const fixes = points.map(point => createFix(point, point.timeMs));
+      const recording = await readRecording(fileName);
+      const startIndex = recording.findIndex((_, offset) =>
+        points.every(
+          (point, index) => point.lat === recording[offset + index]?.lat,
+        ),
+      );
+      const fixes = points.map((point, index) =>
+        createFix(point, recording[startIndex + index].timeMs),
+      );
       replays = Array.from({length: 10}, (_, seed) =>
         replayFixes(path, addGpsError(fixes, {biasM: 12, noiseM: 4, seed})),
       );

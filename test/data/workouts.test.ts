@@ -1,11 +1,9 @@
-import fs from 'node:fs';
 import sumBy from 'lodash/sumBy';
 import {getPathLengthM} from '../../common/geometry/distance';
-import {parseGpx} from '../../src/lib/gpx/parseGpx';
 import {analyzeWorkout} from '../../src/lib/workouts/analyzeWorkout';
 import {measureWorkout} from '../../src/lib/workouts/measureWorkout';
 import {createWorkoutRecord, shiftTrack} from '../fixtures/workoutRecords';
-import {getDataPath} from './dataDirectory';
+import {readRecording} from './readRecording';
 
 const RECORDINGS = [
   ['garmin_run_hr.gpx', 'run'],
@@ -19,9 +17,7 @@ const RECORDINGS = [
 ];
 
 async function readRecord(fileName, sport) {
-  const track = (
-    await parseGpx(fs.readFileSync(getDataPath('gpx', fileName)))
-  ).segments.flatMap(segment => segment.points);
+  const track = await readRecording(fileName);
   return createWorkoutRecord({sport, track, startMs: track[0].timeMs});
 }
 

@@ -1,7 +1,8 @@
 import {getCumulativeDistancesM} from '../../../common/geometry/distance';
 import {
   fillMissingElevationsM,
-  getElevationGainM,
+  getCumulativeGainsM,
+  smoothElevationsM,
 } from '../../../common/geometry/elevation';
 import {createElevationProfileM} from '../../../common/geometry/elevationProfile';
 import {encodePolyline} from '../../../common/geometry/polyline';
@@ -21,7 +22,11 @@ export function createRoutePath(
   return {
     polyline: encodePolyline(points),
     distanceM: distancesM[points.length - 1],
-    elevationGainM: elevationsM && getElevationGainM(distancesM, elevationsM),
+    elevationGainM:
+      elevationsM &&
+      getCumulativeGainsM(smoothElevationsM(distancesM, elevationsM))[
+        points.length - 1
+      ],
     elevationProfileM:
       elevationsM && createElevationProfileM(distancesM, elevationsM),
     offRoadRatio: null,

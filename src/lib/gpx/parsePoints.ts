@@ -8,18 +8,16 @@ const MAX_ABSOLUTE_ELEVATION_M = 9_000;
 
 /** A `trkpt` as nearly every recorder writes it. `extensions` cannot reach into the next point, and its bound keeps a failed match cheap. */
 const PLAIN_TRACK_POINT_PATTERN =
-  /<trkpt lat="([-.\d]+)" lon="([-.\d]+)"(?:\s*\/>|>\s*(?:<ele>([-.\d]*)<\/ele>\s*)?(?:<time>([-+:.\w]*)<\/time>\s*)?(?:<extensions>(?:[^<]*<(?!\/trkpt>)){1,100}?\/extensions>\s*)?<\/trkpt>)/g;
+  /<trkpt lat="([-.\d]+)" lon="([-.\d]+)"(?:\s*\/>|>\s*(?:<ele>([-.\d]*)<\/ele>\s*)?(?:<time>[-+:.\w]*<\/time>\s*)?(?:<extensions>(?:[^<]*<(?!\/trkpt>)){1,100}?\/extensions>\s*)?<\/trkpt>)/g;
 /** XML forbids this character, so a document's own text does not contain it. */
 const FIELD_SEPARATOR = '\u0001';
-const PACKED_POINT_TEMPLATE = ['', '$1', '$2', '$3', '$4', ''].join(
-  FIELD_SEPARATOR,
-);
-/** The four fields, and the text that follows the point. */
-const FIELDS_PER_POINT = 5;
+const PACKED_POINT_TEMPLATE = ['', '$1', '$2', '$3', ''].join(FIELD_SEPARATOR);
+/** The three fields, and the text that follows the point. */
+const FIELDS_PER_POINT = 4;
 
+/** A route has no times, so none are read. */
 export interface GpxPoint extends Position {
   elevationM: number | null;
-  timeMs: number | null;
 }
 
 /**
@@ -36,27 +34,25 @@ function parseBoundedNumber(
   text: string | null | undefined,
   limit: number,
 ): number | null {
-  const value = text?.trim() ? Number(text) : NaN;
-  return Math.abs(value) <= limit ? value : null;
+  const value = Number(text);
+  const isBlank = value === 0 && !text?.trim();
+  return !isBlank && value >= -limit && value <= limit ? value : null;
 }
 
 function createPoint(
   latText: string | null,
   lonText: string | null,
   elevationText: string,
-  timeText: string,
 ): GpxPoint {
   const lat = parseBoundedNumber(latText, 90);
   const lon = parseBoundedNumber(lonText, 180);
   if (lat === null || lon === null) {
     throw new GpxError('unreadable', 'A point has an invalid lat or lon');
   }
-  const timeMs = Date.parse(timeText);
   return {
     lat,
     lon,
     elevationM: parseBoundedNumber(elevationText, MAX_ABSOLUTE_ELEVATION_M),
-    timeMs: Number.isNaN(timeMs) ? null : timeMs,
   };
 }
 
@@ -74,12 +70,7 @@ export function parsePoints(
     const points: GpxPoint[] = [];
     for (let index = 1; index < fields.length; index += FIELDS_PER_POINT) {
       points.push(
-        createPoint(
-          fields[index],
-          fields[index + 1],
-          fields[index + 2],
-          fields[index + 3],
-        ),
+        createPoint(fields[index], fields[index + 1], fields[index + 2]),
       );
     }
     return points;
@@ -88,12 +79,5 @@ export function parsePoints(
     return [];
   }
   const {lat, lon} = node.attributes;
-  return [
-    createPoint(
-      lat,
-      lon,
-      getChildValue(node, `${prefix}ele`),
-      getChildValue(node, `${prefix}time`),
-    ),
-  ];
+  return [createPoint(lat, lon, getChildValue(node, `${prefix}ele`))];
 }

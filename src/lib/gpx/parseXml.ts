@@ -51,7 +51,7 @@ function findChild(parent: TNode, tagName: string): TNode | undefined {
   );
 }
 
-/** The undecoded value of the first child named `tagName`, for numbers and dates; empty if there is none. */
+/** The undecoded value of the first child named `tagName`, for numbers; empty if there is none. */
 export function getChildValue(parent: TNode, tagName: string): string {
   const value = findChild(parent, tagName)?.children[0];
   return typeof value === 'string' ? value : '';
